@@ -13,9 +13,23 @@ const shippedAsModules = [
   'cheap-ruler',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const shared = {
   resolver: 'react-native-worklets/jest/resolver',
-  testMatch: ['**/*.test.ts?(x)'],
   transformIgnorePatterns: [`node_modules/(?!${shippedAsModules.join('|')})`],
+};
+
+// Everything runs as on an iPhone. What touches the phone's libraries runs again on their Android code.
+module.exports = {
+  projects: [
+    {
+      ...shared,
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.ts?(x)', '!**/rideNotification.test.ts'],
+    },
+    {
+      ...shared,
+      preset: 'jest-expo/android',
+      testMatch: ['**/src/platform/**/*.test.ts', '**/test/phone*.test.tsx', '!**/rideActivity.test.ts'],
+    },
+  ],
 };

@@ -3,6 +3,7 @@ import { stop } from 'expo-speech';
 import type { SpeechService } from '../services/speech';
 import { closeAudioSession, openAudioSession } from './audioSession';
 import { clock } from './clock';
+import { orNullAfter } from './orNullAfter';
 import { speakToTheEnd, warmVoice } from './voice';
 
 /** How long words may wait for a cold engine. During a hold they are the count, and true for one second only. */
@@ -28,11 +29,14 @@ export const speech: SpeechService = {
   hold: () => claimVoice(HOLD),
   async say(text, language) {
     const sentence = Symbol(text);
-    const dueBy = clock.steady() + (claims.has(HOLD) ? PATIENCE_MS.held : PATIENCE_MS.alone);
+    const patienceMs = claims.has(HOLD) ? PATIENCE_MS.held : PATIENCE_MS.alone;
+    const dueBy = clock.steady() + patienceMs;
     try {
       // Sentences wait here, because those that Android queues for a cold engine cannot be taken back.
-      await claimVoice(sentence);
-      if (claims.has(sentence) && clock.steady() <= dueBy) await speakToTheEnd(text, language);
+      const gaveUp = (await orNullAfter(patienceMs, claimVoice(sentence))) === null;
+      // Frozen timers give up late.
+      const overdue = gaveUp || clock.steady() > dueBy;
+      if (claims.has(sentence) && !overdue) await speakToTheEnd(text, language);
     } finally {
       await dropClaim(sentence);
     }
