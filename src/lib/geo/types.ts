@@ -2,3 +2,9 @@
 export type Coordinate = [lon: number, lat: number];
 
 export type Line = Coordinate[];
+
+/** Metres east and north on a `Plane`. */
+export interface Point {
+  x: number;
+  y: number;
+}

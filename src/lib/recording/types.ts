@@ -1,4 +1,4 @@
-import type { Fix } from '../../services/location';
+import type { Fix, LatLon } from '../../services/location';
 import type { Line } from '../geo/types';
 
 export interface Press {
@@ -28,4 +28,33 @@ export interface RideFigures {
 export interface TrailPiece {
   id: string;
   lines: Line[];
+}
+
+/** An accepted fix, with what is known of the way to it. */
+export interface Reading extends Fix {
+  clockMs: number;
+  /** Time since the reading before, pauses included. */
+  elapsedMs: number;
+  /** The straight distance from the reading before, over that time. */
+  legMps: number;
+}
+
+export interface Departure {
+  stoodMs: number;
+  /** When the rider moved off, which can be a few fixes before it was certain. */
+  clockMs: number;
+}
+
+/** What recording makes of an accepted fix, and hands to following. */
+export interface Step extends LatLon {
+  clockMs: number;
+  /** How the rider got here from the step before. */
+  way: 'seen' | 'unseen' | 'paused';
+  addedM: number;
+  speedMps: number;
+  topSpeedMps: number;
+  /** How long the rider has stood; null while moving. */
+  standingMs: number | null;
+  /** Set on the step that ends a stand. */
+  departure: Departure | null;
 }

@@ -1,0 +1,5 @@
+export { part, reversed, shifted, through, type Path } from './paths';
+export { PLACES } from './places';
+export { playRide, raceAgainst } from './play';
+export { figureEight, hairpins, laps, line, lollipop, loop, outAndBack, winding } from './shapes';
+export { simulateRide, type RideOptions, type SimulatedRide } from './simulator';

@@ -1,0 +1,63 @@
+import { metresApart, toPoint, type Plane } from '../geo/plane';
+import type { Point } from '../geo/types';
+import type { Step } from '../recording/types';
+import type { Pose } from './leg';
+
+/** Over a shorter way, jitter would turn the heading. */
+const HEADING_BASE_M = 4.5;
+
+/** Out of sight, a rider is believed to go this much faster than ever before in the ride, or than a gentle roll. */
+const UNSEEN_HASTE = 1.5;
+const GENTLE_ROLL_MPS = 4;
+
+/** The rider on the route's plane, after one step. */
+export interface Rider extends Pose {
+  step: Step;
+  /** Where the heading was last taken. */
+  bearingPoint: Point;
+  /** The straight distance from the step before. */
+  movedM: number;
+  /** The part of that which was ridden with the ride clock running. */
+  travelM: number;
+  /** How far the rider can have come since the step before, if the signal was lost in between. */
+  unseenReachM: number;
+}
+
+export function moveRider(before: Rider | null, step: Step, plane: Plane): Rider {
+  const point = toPoint(plane, step.lon, step.lat);
+  const rider: Rider = {
+    x: point.x,
+    y: point.y,
+    headingX: 0,
+    headingY: 0,
+    step,
+    bearingPoint: point,
+    movedM: before ? metresApart(before, point) : 0,
+    travelM: step.addedM,
+    unseenReachM: 0,
+  };
+  if (!before) return rider;
+  if (step.way !== 'paused') takeHeading(rider, before);
+  if (step.way !== 'seen') guessTravel(rider, before.step);
+  return rider;
+}
+
+function takeHeading(rider: Rider, { bearingPoint, headingX, headingY }: Rider): void {
+  const baseM = metresApart(bearingPoint, rider);
+  if (baseM >= HEADING_BASE_M && rider.step.standingMs === null) {
+    rider.headingX = (rider.x - bearingPoint.x) / baseM;
+    rider.headingY = (rider.y - bearingPoint.y) / baseM;
+  } else {
+    rider.headingX = headingX;
+    rider.headingY = headingY;
+    rider.bearingPoint = bearingPoint;
+  }
+}
+
+function guessTravel(rider: Rider, before: Step): void {
+  const { step, movedM } = rider;
+  const seconds = (step.clockMs - before.clockMs) / 1000;
+  const keptUpM = Math.max(before.speedMps, step.speedMps) * seconds;
+  rider.travelM = step.way === 'paused' ? Math.min(movedM, keptUpM) : movedM;
+  rider.unseenReachM = UNSEEN_HASTE * Math.max(movedM, keptUpM, Math.max(step.topSpeedMps, GENTLE_ROLL_MPS) * seconds);
+}
