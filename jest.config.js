@@ -23,6 +23,7 @@ module.exports = {
   projects: [
     {
       ...shared,
+      displayName: 'iOS',
       preset: 'jest-expo',
       testMatch: ['**/*.test.ts?(x)', '!**/rideNotification.test.ts'],
     },

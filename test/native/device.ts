@@ -5,6 +5,7 @@ import type { AppProcess, Host } from './appProcess';
 /** The small modules: app state, the vibration motor, links, the locale and random ids. */
 export class FakeDevice {
   languageCodes: (string | null)[] = ['en'];
+  launchLink: string | null = null;
   readonly vibrations: number[][] = [];
   readonly impacts: string[] = [];
   readonly opened: string[] = [];
@@ -22,9 +23,14 @@ export class FakeDevice {
     };
     Vibration.vibrate = (pattern: number[]): number => this.vibrations.push(pattern);
     const open = (target = 'app settings'): number => this.opened.push(target);
-    Object.assign(Linking, app.mortal({ openURL: open, sendIntent: open, openSettings: open }));
+    Object.assign(
+      Linking,
+      app.mortal({ openURL: open, sendIntent: open, openSettings: open, getInitialURL: () => this.launchLink }),
+    );
 
     app.provide('ExpoHaptics', { impactAsync: (style: string) => void this.impacts.push(style) });
+    app.provide('ExponentConstants', {}, { executionEnvironment: 'bare', manifest: { scheme: 'rollspur' } });
+    app.provide('ExpoLinking', {}, { getLinkingURL: () => this.launchLink });
     app.provide('ExpoCrypto', {}, { randomUUID });
     const getLocales = (): object[] => this.languageCodes.map((languageCode) => ({ languageCode }));
     app.provide('ExpoLocalization', {}, { getLocales });

@@ -11,6 +11,8 @@ import { FakeTasks } from './tasks';
 
 // Each launch loads React Native and the libraries afresh, and the first one compiles them too.
 jest.setTimeout(180_000);
+// Otherwise loading the testing library replaces the fake clock with a new one.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 
 let switchOff: (() => void) | undefined;
 
