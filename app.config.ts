@@ -32,6 +32,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
   icon: './assets/icon.png',
   locales: { en: { ios: permissionTexts.en }, de: { ios: permissionTexts.de } },
   ios: {
