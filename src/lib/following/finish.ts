@@ -1,43 +1,66 @@
 import { metresApart } from '../geo/plane';
-import { canComplete, createAttempt, progressOf, remainingM, riddenM, type Attempt } from './attempt';
-import type { Gate } from './gate';
+import { canComplete, createAttempt, fitsCloser, progressOf, remainingM, riddenM, type Attempt } from './attempt';
 import type { Rider } from './rider';
-import { listSplits } from './splits';
-import type { Following, TimedRun } from './state';
-import { COMPLETE_SHARE, END_CIRCLE_M, NEAR_END_M, RIDES_ROUTE_M } from './thresholds';
+import { tableOf } from './splits';
+import { copyFollowing, type Following, type TimedRun } from './state';
+import { COMPLETE_SHARE, END_CIRCLE_M, NEAR_END_M, RIDES_ROUTE_M, ROLL_OUT_M } from './thresholds';
 import type { Direction, Finish } from './types';
 
 const SHORT_OF_FINISH_M = 100;
 const STOPPED_MS = 3000;
 
-function finishGateOf({ gates }: Following, { course }: Attempt): Gate {
-  return course.direction === 'forward' ? gates.backward : gates.forward;
+/** Ends the run that finishes with this fix, if there is one. */
+export function lookForFinish(following: Following, rider: Rider): Finish | null {
+  for (const run of following.attempts) {
+    if (run.startMs === null) continue;
+    if (isAtFinish(following, run)) {
+      const routeTimeMs = rider.step.clockMs - run.startMs;
+      if (progressOf(run) >= run.course.lastPassFromM) return finishRun(following, run, routeTimeMs);
+      run.lastLapTimeMs ??= routeTimeMs;
+    } else if (run.lastLapTimeMs !== null && (run.astrayM >= RIDES_ROUTE_M || !isOnLastLap(run))) {
+      return finishRun(following, run, run.lastLapTimeMs);
+    }
+  }
+  return null;
 }
 
-export function hasFinished(following: Following, run: Attempt): boolean {
-  return (
-    finishGateOf(following, run).distanceM <= END_CIRCLE_M &&
-    isOnHomeStretch(run) &&
-    riddenM(run) >= COMPLETE_SHARE * run.course.lengthM
-  );
+/** As things stand if the ride ends here: a rider who rode every lap need not mill about as the original did. */
+export function closedFollowing(following: Following): Following {
+  const closed = copyFollowing(following);
+  const run = closed.attempts.find((attempt) => attempt.lastLapTimeMs !== null);
+  if (run?.lastLapTimeMs) finishRun(closed, run, run.lastLapTimeMs);
+  return closed;
 }
 
-function isOnHomeStretch(run: Attempt): boolean {
-  return progressOf(run) >= run.course.homeStretchM && canComplete(run);
+function isAtFinish(following: Following, run: Attempt): boolean {
+  const gate = following.gates[run.course.direction === 'forward' ? 'backward' : 'forward'];
+  if (gate.distanceM > END_CIRCLE_M || !isOnLastLap(run) || riddenM(run) < COMPLETE_SHARE * run.course.lengthM)
+    return false;
+  const opposite = oppositeOf(following, run);
+  return !opposite || !fitsCloser(opposite, run);
+}
+
+function isOnLastLap(run: Attempt): boolean {
+  return progressOf(run) >= run.course.lastLapFromM && canComplete(run);
+}
+
+/** The same riding read the other way round, where that fits too: on an out-and-back, or a very narrow loop. */
+function oppositeOf({ attempts }: Following, { course }: Attempt): Attempt | undefined {
+  return attempts.find((other) => other.course !== course && riddenM(other) > course.lengthM / 2 && canComplete(other));
 }
 
 /** The distance to the finish for a rider who has stopped just outside its circle. */
-export function shortOfFinishM(following: Following, run: Attempt, rider: Rider): number | null {
+export function shortOfFinishM(run: Attempt, rider: Rider): number | null {
   if ((rider.step.standingMs ?? 0) < STOPPED_MS || remainingM(run) > SHORT_OF_FINISH_M) return null;
-  const distanceM = metresApart(finishGateOf(following, run).course.start, rider);
-  return distanceM > END_CIRCLE_M && distanceM <= SHORT_OF_FINISH_M && isOnHomeStretch(run) ? distanceM : null;
+  const distanceM = metresApart(run.course.finish, rider);
+  return distanceM > END_CIRCLE_M && distanceM <= SHORT_OF_FINISH_M && isOnLastLap(run) ? distanceM : null;
 }
 
-export function finishRun(following: Following, run: Attempt, routeTimeMs: number): Finish {
+function finishRun(following: Following, run: Attempt, routeTimeMs: number): Finish {
   const { route, best } = following.race;
   const direction = directionOf(following, run);
   const lastSplit = { progressM: Math.max(progressOf(run), run.splits.progressM), timeMs: routeTimeMs };
-  const timed: TimedRun = { direction, routeTimeMs, splits: listSplits({ ...lastSplit, before: run.splits }) };
+  const timed: TimedRun = { direction, routeTimeMs, splits: tableOf({ ...lastSplit, before: run.splits }) };
 
   if (routeTimeMs < timeOf(best[direction])) following.race = { route, best: { ...best, [direction]: timed } };
   if (routeTimeMs < timeOf(following.fastest)) {
@@ -58,9 +81,9 @@ function timeOf(run: TimedRun | null | undefined): number {
 }
 
 /** An out-and-back is ridden both ways at once. It counts as forward, so that its runs race each other. */
-function directionOf({ attempts }: Following, finished: Attempt): Direction {
-  const other = attempts.find((attempt) => attempt.course !== finished.course && canComplete(attempt));
-  if (!other) return finished.course.direction;
+function directionOf(following: Following, finished: Attempt): Direction {
+  const other = oppositeOf(following, finished);
+  if (!other || fitsCloser(finished, other)) return finished.course.direction;
   const [forward, backward] = finished.course.direction === 'forward' ? [finished, other] : [other, finished];
   return riddenM(backward) > riddenM(forward) + RIDES_ROUTE_M ? 'backward' : 'forward';
 }
@@ -72,11 +95,17 @@ function clearForNextRun(following: Following): void {
     (course) =>
       attempts.find((attempt) => attempt.course === course && hasJustBegun(attempt)) ?? createAttempt(course, null),
   );
-  for (const attempt of following.attempts) attempt.underWay = false;
+  for (const attempt of following.attempts) {
+    attempt.underWay = false;
+    attempt.underWayAtM = riddenM(attempt) + ROLL_OUT_M;
+    attempt.streakM = 0;
+  }
   following.lead = null;
   watch.armed = watch.noticeUp = false;
+  // Whoever rolls on along the route has just heard that the clock stopped.
+  following.told.untimed = true;
 }
 
 function hasJustBegun({ startMs, travelM, course }: Attempt): boolean {
-  return startMs !== null && travelM < course.lengthM - course.homeStretchM;
+  return startMs !== null && travelM < course.lengthM - course.lastLapFromM;
 }

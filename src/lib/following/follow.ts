@@ -1,6 +1,6 @@
 import type { Step } from '../recording/types';
 import { newsOf } from './announce';
-import { finishRun, hasFinished } from './finish';
+import { lookForFinish } from './finish';
 import { watchGate } from './gate';
 import { challengeLead } from './lead';
 import { isOffRoute, noteOffRoute, noteOnRoute } from './offRoute';
@@ -24,15 +24,18 @@ export function follow(following: Following, step: Step, cues: FollowCue[]): voi
   if (forward?.by === 'movingOff') beginRun(following, route.forward, forward, rider);
   if (backward?.by === 'movingOff') beginRun(following, route.backward, backward, rider);
   const onRoute = advanceAttempts(following, rider);
-  if (gates.forward.arrived || gates.backward.arrived) lookForFinish(following, rider, cues);
+  const mayFinish = gates.forward.arrived || gates.backward.arrived || following.lead?.lastLapTimeMs;
+  const finish = mayFinish ? lookForFinish(following, rider) : null;
+  if (finish) cues.push({ cue: 'finished', ...finish });
   if (forward?.by === 'arriving') beginRun(following, route.forward, forward, rider);
   if (backward?.by === 'arriving') beginRun(following, route.backward, backward, rider);
 
   if (onRoute) {
     weighAttempts(following);
     noteOnRoute(watch, route, rider);
-  } else if (noteOffRoute(watch, following.lead)) {
-    cues.push({ cue: 'offRoute' });
+  } else {
+    if (noteOffRoute(watch, following.lead)) cues.push({ cue: 'offRoute' });
+    if (!watch.armed) following.told.untimed = false;
   }
 
   const { lead } = following;
@@ -49,18 +52,12 @@ function advanceAttempts({ attempts, lead, watch, race }: Following, rider: Ride
   const stillOff = wasOff && isOffRoute(watch, race.route, rider);
   let placed = false;
   for (let index = 0, attempt = attempts[0]; attempt; attempt = attempts[++index]) {
-    // With a run under way, nobody asks where an untimed rider would be.
-    if (attempt.startMs === null && lead?.underWay) continue;
+    // While a run is being ridden, nobody asks where an untimed rider would be.
+    if (attempt.startMs === null && lead?.underWay && lead.missedFixes === 0) continue;
     advance(attempt, race.route, rider, stillOff);
     if (attempt.missedFixes === 0) placed = true;
   }
   return wasOff ? !stillOff : placed || !isOffRoute(watch, race.route, rider);
-}
-
-function lookForFinish(following: Following, rider: Rider, cues: FollowCue[]): void {
-  const run = following.attempts.find((attempt) => hasFinished(following, attempt));
-  if (!run || run.startMs === null) return;
-  cues.push({ cue: 'finished', ...finishRun(following, run, rider.step.clockMs - run.startMs) });
 }
 
 function weighAttempts(following: Following): void {

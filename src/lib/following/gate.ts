@@ -14,7 +14,8 @@ export interface Gate {
   /** Infinite while the rider is nowhere near. */
   distanceM: number;
   arrived: boolean;
-  /** Time stood in the circle during this visit, without the stand that is going on. */
+  arrivedAtMs: number;
+  /** Time stood since last entering the circle, without the stand that is going on. */
   stoodMs: number;
   /** The ride clock when the rider was last in the circle, unless they have ridden out of it since. */
   insideAtMs: number | null;
@@ -27,7 +28,7 @@ export interface Start {
 }
 
 export function createGate(course: Course): Gate {
-  return { course, distanceM: Infinity, arrived: false, stoodMs: 0, insideAtMs: null };
+  return { course, distanceM: Infinity, arrived: false, arrivedAtMs: 0, stoodMs: 0, insideAtMs: null };
 }
 
 export function watchGate(gate: Gate, rider: Rider): Start | null {
@@ -41,7 +42,7 @@ export function watchGate(gate: Gate, rider: Rider): Start | null {
 
   gate.arrived = true;
   gate.stoodMs = 0;
-  gate.insideAtMs = rider.step.clockMs;
+  gate.arrivedAtMs = gate.insideAtMs = rider.step.clockMs;
   return { by: 'arriving', clockMs: rider.step.clockMs };
 }
 
@@ -52,6 +53,7 @@ function watchVisit(gate: Gate, { step }: Rider): Start | null {
   else if (!standsOn) gate.insideAtMs = null;
   if (distanceM > NEAR_END_M) gate.arrived = false;
 
+  if (insideAtMs === null) gate.stoodMs = 0;
   if (!step.departure || insideAtMs === null) return null;
   gate.stoodMs += step.departure.stoodMs;
   return gate.stoodMs >= WAIT_MS ? { by: 'movingOff', clockMs: Math.min(step.departure.clockMs, insideAtMs) } : null;

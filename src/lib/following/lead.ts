@@ -1,13 +1,25 @@
-import { gainedWhilePaused, skippedTooMuch, type Attempt } from './attempt';
+import { metresApart } from '../geo/plane';
+import {
+  canComplete,
+  fitsCloser,
+  gainedWhilePaused,
+  isGoingWell,
+  riddenM,
+  skippedTooMuch,
+  type Attempt,
+} from './attempt';
 import { bestIncompleteOf } from './result';
 import type { Following } from './state';
 import { TELLS_DIRECTION_M } from './thresholds';
 
-/** A rider who goes on this far after leaving too much out is not coming back for it. */
+/** A rider who goes on this far after leaving the course, or too much of it out, is not coming back for it. */
 const NO_RETURN_M = 200;
 
 /** Of two stretches that both fit, one that is this much nearer is the one being ridden. */
 const CLEARLY_NEARER_M = 12;
+
+/** Riding the route this close before an end is only the approach to it. */
+const ARRIVING_M = 100;
 
 export function setLead(following: Following, attempt: Attempt | null): void {
   following.bestIncomplete = bestIncompleteOf(following);
@@ -25,15 +37,25 @@ export function isOnTheClock(attempt: Attempt): boolean {
 export function challengeLead(following: Following, challenger: Attempt): void {
   const { lead } = following;
   if (challenger.streakM >= TELLS_DIRECTION_M) {
-    if (!lead || outrides(challenger, lead)) setLead(following, challenger);
+    if (lead && !outrides(challenger, lead)) return;
+    if (challenger.startMs !== null || !isAboutToArrive(following, challenger)) setLead(following, challenger);
   } else if (lead && lead.streakM >= TELLS_DIRECTION_M && challenger.astrayM >= TELLS_DIRECTION_M) {
     challenger.ruledOut = true;
   }
 }
 
+export function isAboutToArrive({ rider }: Following, { course }: Attempt): boolean {
+  return rider !== null && metresApart(rider, course.finish) < Math.min(ARRIVING_M, course.lengthM / 4);
+}
+
 function outrides(challenger: Attempt, lead: Attempt): boolean {
-  if (challenger.underWay !== lead.underWay) return challenger.underWay;
-  if (lead.astrayM >= TELLS_DIRECTION_M) return true;
+  if (challenger.underWay !== lead.underWay) {
+    return challenger.underWay || (lead.missedFixes > 0 && lead.astrayM >= NO_RETURN_M);
+  }
+  if (lead.astrayM >= TELLS_DIRECTION_M) {
+    return !isGoingWell(lead) || riddenM(challenger) >= riddenM(lead) || lead.astrayM >= NO_RETURN_M;
+  }
+  if (lead.underWay) return (fitsCloser(challenger, lead) || !isOnTheClock(lead)) && canComplete(challenger);
   if (lead.startMs !== null || !lead.place || !challenger.place) return false;
   return lead.place.offsetM - challenger.place.offsetM >= CLEARLY_NEARER_M;
 }

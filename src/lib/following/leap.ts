@@ -6,33 +6,40 @@ import type { Rider } from './rider';
 import type { Course } from './route';
 import { OFF_ROUTE_FIXES, OFF_ROUTE_M } from './thresholds';
 
-/** The rider turned up on another stretch of the course. Decides how much of the way there counts as ridden. */
-export function leapTo(attempt: Attempt, place: Place, rider: Rider): void {
-  const { anchor, coverage, course, unseenM, astrayM } = attempt;
-  const toM = place.progressM;
-  const gainM = anchor ? toM - anchor.progressM : 0;
-  const stayedOnRoute = attempt.missedFixes < OFF_ROUTE_FIXES;
-  attempt.unprovenM = 0;
+/** One fix after a loss of signal is too little to tell the direction by. */
+const UNSEEN_STREAK_M = 25;
 
-  if (gainM > 0 && unseenM > 0 && gainM <= unseenM + astrayM) {
-    const crossedM = Math.min(gainM, unseenM);
-    cover(coverage, toM - crossedM, toM);
-    attempt.unseenM -= crossedM;
-    if (!attempt.pause) {
-      attempt.travelM += Math.max(0, crossedM - rider.travelM);
-      attempt.streakM += place.alignment > 0 ? Math.min(crossedM, rider.travelM) : 0;
-    }
-  } else if (gainM > 0 && anchor && stayedOnRoute && isKnot(course, anchor, place)) {
-    cover(coverage, anchor.progressM, toM);
+/** The rider turned up on another stretch of the course. Decides how much of the way there counts as ridden. */
+export function leapTo(attempt: Attempt, from: Place | null, to: Place, rider: Rider): void {
+  const { anchor, coverage, course, unseenM, astrayM } = attempt;
+  const gainM = from ? to.progressM - from.progressM : 0;
+  const stayedOnRoute = from !== null && attempt.missedFixes < OFF_ROUTE_FIXES;
+  const crossedUnseen = gainM > 0 && unseenM > 0 && gainM <= unseenM + astrayM;
+
+  if (crossedUnseen || (gainM > 0 && stayedOnRoute && isKnot(course, from, to))) {
+    const riddenM = crossedUnseen ? spendUnseen(attempt, gainM, to, rider) : gainM;
+    cover(coverage, to.progressM - riddenM, to.progressM);
+    attempt.unprovenM = from === anchor ? 0 : attempt.unprovenM - gainM;
   } else {
     // A turn shows only after a few metres, and those were already ridden on the new stretch.
-    if (anchor && stayedOnRoute) cover(coverage, Math.max(0, toM - Math.min(astrayM, OFF_ROUTE_M)), toM);
+    if (stayedOnRoute && to.alignment > 0)
+      cover(coverage, Math.max(0, to.progressM - Math.min(astrayM, OFF_ROUTE_M)), to.progressM);
     attempt.streakM = 0;
-    if (attempt.startMs !== null) attempt.unprovenM = Math.abs(gainM);
+    attempt.unprovenM = anchor && attempt.startMs !== null ? Math.abs(to.progressM - anchor.progressM) : 0;
   }
 
-  if (place.alignment > 0) attempt.astrayM = 0;
-  if (attempt.unprovenM === 0) attempt.anchor = place;
+  attempt.astrayM = to.alignment > 0 || crossedUnseen ? 0 : astrayM + rider.travelM;
+  if (attempt.unprovenM <= 0) attempt.anchor = to;
+}
+
+function spendUnseen(attempt: Attempt, gainM: number, to: Place, rider: Rider): number {
+  const crossedM = Math.min(gainM, attempt.unseenM);
+  attempt.unseenM -= crossedM;
+  if (!attempt.pause) {
+    attempt.travelM += Math.max(0, crossedM - rider.travelM);
+    if (to.alignment > 0) attempt.streakM += Math.min(crossedM, UNSEEN_STREAK_M);
+  }
+  return crossedM;
 }
 
 /** Where the original milled about on one spot, passing that spot rides all of it. */

@@ -26,7 +26,8 @@ export function advance(attempt: Attempt, route: Route, rider: Rider, offRoute: 
   const reappeared = way !== 'seen' && rider.movedM > TURN_M;
   const near = was && !offRoute && !reappeared ? placeNear(attempt.course, was, rider) : null;
   const isCertain = offRoute || (near !== null && near.alignment >= 0 && attempt.unprovenM <= 0);
-  const elsewhere = isCertain ? null : lookElsewhere(attempt, route, rider, near, reappeared);
+  const from = reappeared && attempt.missedFixes === 0 ? was : attempt.anchor;
+  const elsewhere = isCertain ? null : lookElsewhere(attempt, route, rider, { from, near, reappeared });
   const place = elsewhere ?? near;
   if (!place) {
     attempt.missedFixes++;
@@ -35,22 +36,23 @@ export function advance(attempt: Attempt, route: Route, rider: Rider, offRoute: 
   }
 
   if (was && !elsewhere) rideOn(attempt, was, place, rider);
-  else leapTo(attempt, place, rider);
+  else leapTo(attempt, from, place, rider);
   attempt.place = place;
   attempt.missedFixes = 0;
+  attempt.offsetAreaM2 += place.offsetM * rider.travelM;
   if (attempt.pause) measurePausedGain(attempt, place);
   if (attempt.startMs !== null && attempt.anchor === place) {
     attempt.splits = withSplit(attempt.splits, place.progressM, clockMs - attempt.startMs);
   }
 }
 
-function lookElsewhere(
-  attempt: Attempt,
-  route: Route,
-  rider: Rider,
-  near: Place | null,
-  reappeared: boolean,
-): Place | null {
+interface Clues {
+  from: Place | null;
+  near: Place | null;
+  reappeared: boolean;
+}
+
+function lookElsewhere(attempt: Attempt, route: Route, rider: Rider, { from, near, reappeared }: Clues): Place | null {
   const turned = near !== null && near.alignment < 0 && attempt.astrayM >= TURN_M;
   if (near && !turned && attempt.unprovenM <= 0) return null;
   const anyHeading = reappeared || (!near && attempt.pause !== null);
@@ -58,7 +60,10 @@ function lookElsewhere(
   if (!isUrgent && attempt.travelM < attempt.nextSearchM) return null;
 
   attempt.nextSearchM = attempt.travelM + TURN_M;
-  const found = placeAnywhere(route, attempt.course, attempt.anchor?.progressM ?? 0, rider, anyHeading);
+  const search = (ignoreHeading: boolean): Place | null =>
+    placeAnywhere(route, attempt.course, from?.progressM ?? 0, rider, ignoreHeading);
+  // With fixes far apart every step is a reappearance, and a turn must still be noticed.
+  const found = (reappeared && attempt.astrayM >= TURN_M && search(false)) || search(anyHeading);
   const isSameStretch = found && near && !turned && Math.abs(found.progressM - near.progressM) <= OFF_ROUTE_M;
   return isSameStretch ? null : found;
 }
@@ -71,8 +76,10 @@ function rideOn(attempt: Attempt, was: Place, place: Place, rider: Rider): void 
     return;
   }
   attempt.astrayM = 0;
-  attempt.unseenM = 0;
-  if (place.alignment >= RUNS_ALONG && place.offsetM <= BACK_ON_ROUTE_M) attempt.streakM += rider.travelM;
+  if (place.alignment >= RUNS_ALONG && place.offsetM <= BACK_ON_ROUTE_M) {
+    attempt.streakM += rider.travelM;
+    attempt.unseenM = 0;
+  }
   if (attempt.unprovenM > 0) attempt.unprovenM -= gainM;
   else attempt.anchor = place;
 }

@@ -42,15 +42,17 @@ export function moveRider(before: Rider | null, step: Step, plane: Plane): Rider
   return rider;
 }
 
-function takeHeading(rider: Rider, { bearingPoint, headingX, headingY }: Rider): void {
+function takeHeading(rider: Rider, { bearingPoint, headingX, headingY, step }: Rider): void {
   const baseM = metresApart(bearingPoint, rider);
   if (baseM >= HEADING_BASE_M && rider.step.standingMs === null) {
     rider.headingX = (rider.x - bearingPoint.x) / baseM;
     rider.headingY = (rider.y - bearingPoint.y) / baseM;
   } else {
+    rider.bearingPoint = bearingPoint;
+    // The straight line across a loss of signal says nothing of the way on.
+    if (step.way !== 'seen') return;
     rider.headingX = headingX;
     rider.headingY = headingY;
-    rider.bearingPoint = bearingPoint;
   }
 }
 

@@ -4,19 +4,18 @@ import type { LatLon } from '../../services/location';
 import { boundsOf } from '../geo/bounds';
 import { metresApart, planeAt, toCoordinate, toPoint, type Plane } from '../geo/plane';
 import type { Line, Point } from '../geo/types';
-import { lapLengthOf } from './laps';
+import { finishWindowOf, type FinishWindow } from './laps';
 import { legBetween, placeOn, type Leg, type Place, type Pose } from './leg';
 import { BACK_ON_ROUTE_M } from './thresholds';
 import type { Direction } from './types';
 
 /** A route in one direction. What its original covered while paused has no legs and no length. */
-export interface Course {
+export interface Course extends FinishWindow {
   direction: Direction;
   legs: Leg[];
   lengthM: number;
   start: Point & LatLon;
-  /** The finish circle counts only beyond this progress: the middle of the last lap, or of the whole route. */
-  homeStretchM: number;
+  finish: Point;
   /** The progress at each stretch that may be ridden any way. */
   breaksM: number[];
 }
@@ -58,8 +57,8 @@ function courseOf(direction: Direction, paths: Point[][], start: Point, finish: 
     });
   }
   const [lon, lat] = toCoordinate(plane, start);
-  const homeStretchM = lengthM - (lapLengthOf(legs, finish) ?? lengthM) / 2;
-  return { direction, legs, lengthM, start: { ...start, lon, lat }, homeStretchM, breaksM };
+  const window = finishWindowOf(legs, lengthM, finish);
+  return { direction, legs, lengthM, start: { ...start, lon, lat }, finish, breaksM, ...window };
 }
 
 function indexOf(legs: readonly Leg[]): Flatbush {

@@ -16,23 +16,31 @@ export function withSplit(latest: Split, progressM: number, timeMs: number): Spl
   return progressM - before.progressM >= SPLIT_EVERY_M ? { progressM, timeMs, before } : before;
 }
 
-export function listSplits(latest: Split): Split[] {
-  const splits: Split[] = [];
-  for (let split: Split | null = latest; split; split = split.before) splits.push(split);
-  return splits.reverse();
+/** A finished run's route time at rising progress. */
+export interface SplitTable {
+  progressM: number[];
+  timeMs: number[];
 }
 
-export function timeAt(splits: readonly Split[], progressM: number): number {
+export function tableOf(latest: Split): SplitTable {
+  const table: SplitTable = { progressM: [], timeMs: [] };
+  for (let split: Split | null = latest; split; split = split.before) {
+    table.progressM.push(split.progressM);
+    table.timeMs.push(split.timeMs);
+  }
+  return { progressM: table.progressM.reverse(), timeMs: table.timeMs.reverse() };
+}
+
+export function timeAt({ progressM, timeMs }: SplitTable, atM: number): number {
   let low = 0;
-  let high = splits.length - 1;
-  while (low < high) {
+  let high = progressM.length - 1;
+  while (high - low > 1) {
     const middle = (low + high) >> 1;
-    if ((splits[middle]?.progressM ?? 0) < progressM) low = middle + 1;
+    if ((progressM[middle] ?? 0) <= atM) low = middle;
     else high = middle;
   }
-  const after = splits[low] ?? FIRST_SPLIT;
-  const { before } = after;
-  if (!before || progressM >= after.progressM) return after.timeMs;
-  const share = (progressM - before.progressM) / (after.progressM - before.progressM);
-  return before.timeMs + share * (after.timeMs - before.timeMs);
+  const fromM = progressM[low] ?? 0;
+  const toM = progressM[high] ?? 0;
+  const share = atM >= toM ? 1 : (atM - fromM) / (toM - fromM);
+  return (1 - share) * (timeMs[low] ?? 0) + share * (timeMs[high] ?? 0);
 }

@@ -3,14 +3,14 @@ import { createGate, type Gate } from './gate';
 import { createRouteWatch, type RouteWatch } from './offRoute';
 import type { Rider } from './rider';
 import type { Route } from './route';
-import type { Split } from './splits';
+import type { SplitTable } from './splits';
 import type { Direction, Finish, RunResult } from './types';
 
 export interface TimedRun {
   direction: Direction;
   routeTimeMs: number;
   /** Null when only the time is known. */
-  splits: Split[] | null;
+  splits: SplitTable | null;
 }
 
 /** A route, and the runs to beat on it. */
@@ -64,4 +64,9 @@ export function copyFollowing(following: Following): Following {
     watch: { ...watch },
     told: { ...told },
   };
+}
+
+/** Goes back to a copy. What the rider has been told since cannot be taken back, and is not to be said again. */
+export function revertFollowing({ told, watch }: Following, copy: Following): Following {
+  return { ...copy, told, watch: { ...copy.watch, noticeUp: copy.watch.noticeUp || watch.noticeUp } };
 }

@@ -16,5 +16,8 @@ export const TELLS_DIRECTION_M = 30;
 /** Riding this far along the route is more than crossing it. */
 export const RIDES_ROUTE_M = 50;
 
+/** Riders roll out after a finish, so it takes this much to call it another run. */
+export const ROLL_OUT_M = 80;
+
 export const COMPLETE_SHARE = 0.9;
 export const MOST_PAUSED_GAIN_M = 50;

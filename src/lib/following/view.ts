@@ -29,7 +29,7 @@ export function followViewOf(following: Following, clockMs: number, recording: b
     stage: 'timed',
     routeTimeMs: waiting ? 0 : Math.max(0, clockMs - lead.startMs),
     gapMs: gapOf(following, lead, rider.step.clockMs - lead.startMs),
-    shortOfFinishM: shortOfFinishM(following, lead, rider),
+    shortOfFinishM: shortOfFinishM(lead, rider),
     remainingM: remaining,
     progress,
     direction,

@@ -1,8 +1,8 @@
 import { STANDING_MPS } from './standing';
 import type { Reading } from './types';
 
-/** A stray fix lengthens two legs, so it takes five for their median to be a true one. */
-const LEGS = 5;
+/** Speed from positions is the median over this many legs, of which one stray fix lengthens two. */
+const LEGS = 7;
 const SPOILED_LEGS = 2;
 
 export interface Speedometer {
@@ -29,8 +29,9 @@ export function measureSpeed(meter: Speedometer, recent: readonly Reading[], now
       .slice(Math.max(1, recent.length - LEGS))
       .map((reading) => reading.legMps)
       .sort((a, b) => b - a);
-    provenMps = fastestFirst[SPOILED_LEGS] ?? 0;
-    meter.nowMps = fastestFirst[SPOILED_LEGS] ?? fastestFirst.pop() ?? 0;
+    const middle = fastestFirst.length >> 1;
+    meter.nowMps = fastestFirst[middle] ?? 0;
+    provenMps = fastestFirst[Math.max(middle, SPOILED_LEGS)] ?? 0;
   }
 
   const smoothedMps = middleOf(meter.earlierMps, meter.previousMps, provenMps);

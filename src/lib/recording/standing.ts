@@ -5,7 +5,10 @@ import type { Departure, Reading } from './types';
 
 /** Slower than the slowest walk. */
 export const STANDING_MPS = 0.35;
+
+/** The receiver's speed must average this much over a few fixes, since it flickers while standing. */
 const MOVING_OFF_MPS = 0.5;
+const MOVING_OFF_FIXES = 5;
 
 /** Positions that move faster than this prove a receiver wrong that reports standing. */
 const JITTER_MPS = 2.5;
@@ -54,7 +57,7 @@ function standFromPositions(recent: readonly Reading[], now: Reading): Stand | n
 
 /** The stand after one more fix, or null when the rider has moved off. */
 export function keepStanding(stand: Stand, recent: readonly Reading[], now: Reading): Stand | null {
-  if (reportsMovingOff(recent, now) || metresBetween(stand, now) > Math.max(WANDER_M, now.accuracyM)) return null;
+  if (reportsMovingOff(recent, now) || metresBetween(stand, now) > wanderM(now)) return null;
   const pull = now.elapsedMs / (now.elapsedMs + DRIFT_MS);
   return {
     lat: stand.lat + (now.lat - stand.lat) * pull,
@@ -63,9 +66,14 @@ export function keepStanding(stand: Stand, recent: readonly Reading[], now: Read
   };
 }
 
+/** It takes twice as much to overrule a receiver that measures standing. */
+function wanderM({ accuracyM, speedMps }: Reading): number {
+  return Math.max(speedMps && speedMps < MOVING_OFF_MPS ? 2 * WANDER_M : WANDER_M, accuracyM);
+}
+
 function reportsMovingOff(recent: readonly Reading[], now: Reading): boolean {
   if ((now.speedMps ?? 0) < MOVING_OFF_MPS) return false;
-  const latest = recent.slice(-3);
+  const latest = recent.slice(-MOVING_OFF_FIXES);
   return latest.reduce((sum, { speedMps }) => sum + (speedMps ?? 0), 0) >= MOVING_OFF_MPS * latest.length;
 }
 

@@ -4,7 +4,7 @@ import type { TrailPiece } from './types';
 
 const TAIL_POINTS = 30;
 const TAILS_PER_BLOCK = 30;
-const TOLERANCE_M = 1.5;
+const TOLERANCE_M = 2;
 
 /**
  * A fix redraws only the short tail. A full tail is simplified into the last block, and a full block never changes

@@ -1,6 +1,6 @@
 import type { Fix } from '../../services/location';
 import { follow } from '../following/follow';
-import { copyFollowing, createFollowing, type Following, type Race } from '../following/state';
+import { copyFollowing, createFollowing, revertFollowing, type Following, type Race } from '../following/state';
 import type { FollowCue } from '../following/types';
 import { createJumpFilter, judge, type JumpFilter } from '../recording/jumpFilter';
 import { isSound, toTrackPoint } from '../recording/soundFix';
@@ -48,7 +48,7 @@ function applyFix(engine: Engine, fix: Fix, cues: FollowCue[]): TrackPoint | nul
   const verdict = judge(engine.filter, point);
   if (!verdict) return null;
 
-  if (verdict.doubt === 'upheld') Object.assign(engine, engine.beforeDoubt);
+  if (verdict.doubt === 'upheld') revert(engine);
   const { track, following, timeline } = engine;
   if (verdict.doubt === 'raised') {
     engine.beforeDoubt = { track: copyTrack(track), following: following && copyFollowing(following) };
@@ -58,4 +58,12 @@ function applyFix(engine: Engine, fix: Fix, cues: FollowCue[]): TrackPoint | nul
     if (following) follow(following, step, cues);
   }
   return point;
+}
+
+function revert(engine: Engine): void {
+  if (!engine.beforeDoubt) return;
+  const { track, following } = engine.beforeDoubt;
+  engine.track = track;
+  engine.following = engine.following && following && revertFollowing(engine.following, following);
+  engine.beforeDoubt = null;
 }

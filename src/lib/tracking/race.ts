@@ -1,3 +1,4 @@
+import { closedFollowing } from '../following/finish';
 import { routeAlong, type Route } from '../following/route';
 import type { Race, TimedRun } from '../following/state';
 import { SHORTEST_ROUTE_M } from '../following/thresholds';
@@ -36,7 +37,8 @@ export function ownRouteTimeMs(events: readonly RideEvent[]): number | null {
 }
 
 function fastestRun(route: Route, events: readonly RideEvent[]): TimedRun | null {
-  return replay({ route, best: {} }, events).following?.fastest ?? null;
+  const { following } = replay({ route, best: {} }, events);
+  return following && closedFollowing(following).fastest;
 }
 
 function replay(race: Race | null, events: readonly RideEvent[]): Engine {

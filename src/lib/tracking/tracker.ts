@@ -1,3 +1,4 @@
+import { closedFollowing } from '../following/finish';
 import { runResultOf } from '../following/result';
 import { followViewOf } from '../following/view';
 import { boundsOf } from '../geo/bounds';
@@ -71,6 +72,6 @@ function resultOf(engine: Engine): RideResult {
     bbox,
     lines,
     outline: bbox ? outlineOf(lines, bbox) : [],
-    run: following && runResultOf(following),
+    run: following && runResultOf(closedFollowing(following)),
   };
 }
