@@ -74,7 +74,9 @@ export const typeScale = {
   strong: { fontFamily: 'Barlow_600SemiBold', fontSize: 17, lineHeight: 22 },
   body: { fontFamily: 'Barlow_400Regular', fontSize: 16, lineHeight: 22 },
   chip: { fontFamily: 'Barlow_600SemiBold', fontSize: 14, lineHeight: 18 },
+  smallChip: { fontFamily: 'Barlow_600SemiBold', fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: 'Barlow_400Regular', fontSize: 13, lineHeight: 18 },
+  credit: { fontFamily: 'Barlow_400Regular', fontSize: 10, lineHeight: 14 },
   label: {
     fontFamily: 'Barlow_600SemiBold',
     fontSize: 11,

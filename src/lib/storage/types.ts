@@ -15,7 +15,7 @@ export interface Ride extends RideHeader, RideFigures {
   title: string;
   notes: string;
   favorite: boolean;
-  /** ISO date and time. */
+  /** ISO date and time, with the offset of the place where it was ridden. */
   startedAt: string;
   endedAt: string;
   followDirection: Direction | null;
@@ -26,6 +26,8 @@ export interface Ride extends RideHeader, RideFigures {
   incompleteReason: IncompleteReason | null;
   bbox: Bounds | null;
   outline: Line[];
+  /** Holds the best time of a route that has been followed. */
+  isBest: boolean;
 }
 
 export interface FinishedRide extends RideResult {
