@@ -76,7 +76,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: palettes.light.accent }],
-    'expo-router',
+    // The router's own pages would be open to a link in mid-ride.
+    ['expo-router', { sitemap: false, notFound: false }],
     [
       'expo-splash-screen',
       {

@@ -1,0 +1,1 @@
+export { StorageUnavailable as default } from '../src/components/shell/StorageUnavailable';
