@@ -1,0 +1,11 @@
+const { version } = require('../package.json');
+
+module.exports = {
+  name: 'Rollspur',
+  slug: 'rollspur-preview',
+  version,
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../assets/favicon.png' },
+  updates: { enabled: false },
+  extra: { router: { sitemap: false, notFound: false } },
+};
