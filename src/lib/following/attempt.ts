@@ -7,9 +7,6 @@ import { COMPLETE_SHARE, MOST_PAUSED_GAIN_M, NEAR_END_M, TELLS_DIRECTION_M } fro
 /** A rider's line may be this much tighter than the original's. More than that is cutting corners. */
 const TIGHTER_LINE = 1.08;
 
-/** GPS noise alone does not make one course fit this much better than another. */
-const CLOSER_FIT_M = 6;
-
 /** Less than this share of the way so far is finding the route, not riding it. */
 const EARNED_SHARE = 0.75;
 
@@ -21,8 +18,7 @@ export interface Attempt {
   /** The rider has left the start and ridden `underWayAtM` of the course. */
   underWay: boolean;
   underWayAtM: number;
-  /** The riding has shown that the rider goes the other way. */
-  ruledOut: boolean;
+  directionTold: boolean;
   /** The progress of the run that was still alive when this one began. */
   rivalAtM: number | null;
 
@@ -60,7 +56,7 @@ export function createAttempt(course: Course, startMs: number | null): Attempt {
     startMs,
     underWay: false,
     underWayAtM: TELLS_DIRECTION_M,
-    ruledOut: false,
+    directionTold: false,
     rivalAtM: null,
     place: null,
     missedFixes: 0,
@@ -96,10 +92,6 @@ export function remainingM(attempt: Attempt): number {
   return Math.max(0, attempt.course.lengthM - progressOf(attempt));
 }
 
-export function fitsCloser(attempt: Attempt, other: Attempt): boolean {
-  return attempt.offsetAreaM2 / attempt.travelM + CLOSER_FIT_M < other.offsetAreaM2 / other.travelM;
-}
-
 /** Even riding all the rest would not make it complete. */
 export function skippedTooMuch(attempt: Attempt): boolean {
   return riddenM(attempt) + remainingM(attempt) < COMPLETE_SHARE * attempt.course.lengthM;
@@ -118,4 +110,9 @@ export function isGoingWell(attempt: Attempt): boolean {
   const provenM = provenProgressOf(attempt);
   const neededM = Math.max(EARNED_SHARE * provenM, provenM - (1 - COMPLETE_SHARE) * attempt.course.lengthM);
   return attempt.underWay && provenM > NEAR_END_M && riddenM(attempt) >= neededM && !gainedWhilePaused(attempt);
+}
+
+/** The rider has come to a stretch that the original covered while paused, and may ride it any way. */
+export function isAtBreak({ course, anchor }: Attempt): boolean {
+  return anchor !== null && course.breaksM.some((breakM) => Math.abs(breakM - anchor.progressM) <= NEAR_END_M);
 }

@@ -1,10 +1,11 @@
 import { metresApart } from '../geo/plane';
-import { canComplete, createAttempt, fitsCloser, progressOf, remainingM, riddenM, type Attempt } from './attempt';
+import { canComplete, createAttempt, progressOf, remainingM, riddenM, type Attempt } from './attempt';
+import { betterReading, fitsCloser } from './direction';
 import type { Rider } from './rider';
 import { tableOf } from './splits';
 import { copyFollowing, type Following, type TimedRun } from './state';
 import { COMPLETE_SHARE, END_CIRCLE_M, NEAR_END_M, RIDES_ROUTE_M, ROLL_OUT_M } from './thresholds';
-import type { Direction, Finish } from './types';
+import type { Finish } from './types';
 
 const SHORT_OF_FINISH_M = 100;
 const STOPPED_MS = 3000;
@@ -58,7 +59,7 @@ export function shortOfFinishM(run: Attempt, rider: Rider): number | null {
 
 function finishRun(following: Following, run: Attempt, routeTimeMs: number): Finish {
   const { route, best } = following.race;
-  const direction = directionOf(following, run);
+  const { direction } = betterReading(run, oppositeOf(following, run) ?? run).course;
   const lastSplit = { progressM: Math.max(progressOf(run), run.splits.progressM), timeMs: routeTimeMs };
   const timed: TimedRun = { direction, routeTimeMs, splits: tableOf({ ...lastSplit, before: run.splits }) };
 
@@ -78,14 +79,6 @@ function finishRun(following: Following, run: Attempt, routeTimeMs: number): Fin
 
 function timeOf(run: TimedRun | null | undefined): number {
   return run?.routeTimeMs ?? Infinity;
-}
-
-/** An out-and-back is ridden both ways at once. It counts as forward, so that its runs race each other. */
-function directionOf(following: Following, finished: Attempt): Direction {
-  const other = oppositeOf(following, finished);
-  if (!other || fitsCloser(finished, other)) return finished.course.direction;
-  const [forward, backward] = finished.course.direction === 'forward' ? [finished, other] : [other, finished];
-  return riddenM(backward) > riddenM(forward) + RIDES_ROUTE_M ? 'backward' : 'forward';
 }
 
 /** On a loop the next run may have begun a few metres before this one finished, and that one stays. */

@@ -1,8 +1,9 @@
 import type { Step } from '../recording/types';
 import { newsOf } from './announce';
+import { tellsDirection } from './direction';
 import { lookForFinish } from './finish';
 import { watchGate } from './gate';
-import { challengeLead } from './lead';
+import { challengeLead, isOutrun } from './lead';
 import { isOffRoute, noteOffRoute, noteOnRoute } from './offRoute';
 import { advance } from './progress';
 import { moveRider, type Rider } from './rider';
@@ -40,6 +41,7 @@ export function follow(following: Following, step: Step, cues: FollowCue[]): voi
 
   const { lead } = following;
   if (!lead) return;
+  lead.directionTold ||= tellsDirection(following, lead);
   if (lead.underWay) following.finish = null;
   if (lead.underWay || lead.streakM >= RIDES_ROUTE_M) watch.armed = true;
   const news = newsOf(following, lead, rider);
@@ -52,9 +54,9 @@ function advanceAttempts({ attempts, lead, watch, race }: Following, rider: Ride
   const stillOff = wasOff && isOffRoute(watch, race.route, rider);
   let placed = false;
   for (let index = 0, attempt = attempts[0]; attempt; attempt = attempts[++index]) {
-    // While a run is being ridden, nobody asks where an untimed rider would be.
-    if (attempt.startMs === null && lead?.underWay && lead.missedFixes === 0) continue;
-    advance(attempt, race.route, rider, stillOff);
+    const outrun = lead !== null && attempt !== lead && isOutrun(attempt, lead);
+    if (outrun && (attempt.startMs === null || attempt.astrayM >= RIDES_ROUTE_M)) continue;
+    advance(attempt, race.route, rider, stillOff ? 'nowhere' : outrun ? 'nearby' : 'anywhere');
     if (attempt.missedFixes === 0) placed = true;
   }
   return wasOff ? !stillOff : placed || !isOffRoute(watch, race.route, rider);

@@ -1,13 +1,6 @@
 import { metresApart } from '../geo/plane';
-import {
-  canComplete,
-  fitsCloser,
-  gainedWhilePaused,
-  isGoingWell,
-  riddenM,
-  skippedTooMuch,
-  type Attempt,
-} from './attempt';
+import { canComplete, gainedWhilePaused, isGoingWell, riddenM, skippedTooMuch, type Attempt } from './attempt';
+import { betterReading } from './direction';
 import { bestIncompleteOf } from './result';
 import type { Following } from './state';
 import { TELLS_DIRECTION_M } from './thresholds';
@@ -21,10 +14,9 @@ const CLEARLY_NEARER_M = 12;
 /** Riding the route this close before an end is only the approach to it. */
 const ARRIVING_M = 100;
 
-export function setLead(following: Following, attempt: Attempt | null): void {
+export function setLead(following: Following, attempt: Attempt): void {
   following.bestIncomplete = bestIncompleteOf(following);
   following.lead = attempt;
-  if (attempt) attempt.ruledOut = false;
 }
 
 /** The clock is shown until it is certain that the run cannot count. */
@@ -33,15 +25,21 @@ export function isOnTheClock(attempt: Attempt): boolean {
   return attempt.streakM < NO_RETURN_M || !skippedTooMuch(attempt);
 }
 
+/** Far behind a lead that is being ridden, and so not worth searching the route for. */
+export function isOutrun(attempt: Attempt, lead: Attempt): boolean {
+  if (lead.streakM < TELLS_DIRECTION_M) return false;
+  return (lead.underWay && attempt.startMs === null) || isFarBehind(attempt, lead);
+}
+
+function isFarBehind(attempt: Attempt, lead: Attempt): boolean {
+  return 2 * riddenM(attempt) < riddenM(lead);
+}
+
 /** The lead changes hands only when the riding speaks against it, so that the screen stays calm. */
 export function challengeLead(following: Following, challenger: Attempt): void {
   const { lead } = following;
-  if (challenger.streakM >= TELLS_DIRECTION_M) {
-    if (lead && !outrides(challenger, lead)) return;
-    if (challenger.startMs !== null || !isAboutToArrive(following, challenger)) setLead(following, challenger);
-  } else if (lead && lead.streakM >= TELLS_DIRECTION_M && challenger.astrayM >= TELLS_DIRECTION_M) {
-    challenger.ruledOut = true;
-  }
+  if (challenger.streakM < TELLS_DIRECTION_M || (lead && !outrides(challenger, lead))) return;
+  if (challenger.startMs !== null || !isAboutToArrive(following, challenger)) setLead(following, challenger);
 }
 
 export function isAboutToArrive({ rider }: Following, { course }: Attempt): boolean {
@@ -55,7 +53,13 @@ function outrides(challenger: Attempt, lead: Attempt): boolean {
   if (lead.astrayM >= TELLS_DIRECTION_M) {
     return !isGoingWell(lead) || riddenM(challenger) >= riddenM(lead) || lead.astrayM >= NO_RETURN_M;
   }
-  if (lead.underWay) return (fitsCloser(challenger, lead) || !isOnTheClock(lead)) && canComplete(challenger);
+  if (lead.underWay) {
+    const fitsBetter =
+      challenger.course !== lead.course &&
+      !isFarBehind(challenger, lead) &&
+      betterReading(lead, challenger) === challenger;
+    return (fitsBetter || !isOnTheClock(lead)) && canComplete(challenger);
+  }
   if (lead.startMs !== null || !lead.place || !challenger.place) return false;
   return lead.place.offsetM - challenger.place.offsetM >= CLEARLY_NEARER_M;
 }

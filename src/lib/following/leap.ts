@@ -9,6 +9,11 @@ import { OFF_ROUTE_FIXES, OFF_ROUTE_M } from './thresholds';
 /** One fix after a loss of signal is too little to tell the direction by. */
 const UNSEEN_STREAK_M = 25;
 
+/** Whoever vanishes at the start of a loop and reappears beside it has not ridden round. */
+export function noteUnseen(attempt: Attempt, { unseenReachM, movedM }: Rider): void {
+  attempt.unseenM = Math.min(unseenReachM, Math.max(attempt.course.lengthM / 2, 2 * movedM));
+}
+
 /** The rider turned up on another stretch of the course. Decides how much of the way there counts as ridden. */
 export function leapTo(attempt: Attempt, from: Place | null, to: Place, rider: Rider): void {
   const { anchor, coverage, course, unseenM, astrayM } = attempt;

@@ -1,9 +1,9 @@
 import { metresApart } from '../geo/plane';
 import type { Point } from '../geo/types';
-import type { Attempt } from './attempt';
+import { isAtBreak, type Attempt } from './attempt';
 import type { Rider } from './rider';
 import { distanceToRoute, type Route } from './route';
-import { BACK_ON_ROUTE_M, NEAR_END_M, OFF_ROUTE_FIXES, OFF_ROUTE_M } from './thresholds';
+import { BACK_ON_ROUTE_M, OFF_ROUTE_FIXES, OFF_ROUTE_M } from './thresholds';
 
 export interface RouteWatch {
   armed: boolean;
@@ -36,8 +36,4 @@ export function noteOffRoute(watch: RouteWatch, lead: Attempt | null): boolean {
 export function noteOnRoute(watch: RouteWatch, route: Route, rider: Rider): void {
   watch.offFixes = 0;
   if (watch.noticeUp && distanceToRoute(route, rider) <= BACK_ON_ROUTE_M) watch.noticeUp = false;
-}
-
-function isAtBreak({ course, anchor }: Attempt): boolean {
-  return anchor !== null && course.breaksM.some((breakM) => Math.abs(breakM - anchor.progressM) <= NEAR_END_M);
 }

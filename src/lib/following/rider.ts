@@ -1,7 +1,9 @@
 import { metresApart, toPoint, type Plane } from '../geo/plane';
 import type { Point } from '../geo/types';
+import { SPEED_LIMIT_MPS } from '../recording/thresholds';
 import type { Step } from '../recording/types';
 import type { Pose } from './leg';
+import { MOST_PAUSED_GAIN_M, TURN_M } from './thresholds';
 
 /** Over a shorter way, jitter would turn the heading. */
 const HEADING_BASE_M = 4.5;
@@ -19,6 +21,8 @@ export interface Rider extends Pose {
   movedM: number;
   /** The part of that which was ridden with the ride clock running. */
   travelM: number;
+  /** The rider moved during a pause or a loss of signal that ends with this step. */
+  reappeared: boolean;
   /** How far the rider can have come since the step before, if the signal was lost in between. */
   unseenReachM: number;
 }
@@ -34,6 +38,7 @@ export function moveRider(before: Rider | null, step: Step, plane: Plane): Rider
     bearingPoint: point,
     movedM: before ? metresApart(before, point) : 0,
     travelM: step.addedM,
+    reappeared: false,
     unseenReachM: 0,
   };
   if (!before) return rider;
@@ -57,9 +62,12 @@ function takeHeading(rider: Rider, { bearingPoint, headingX, headingY, step }: R
 }
 
 function guessTravel(rider: Rider, before: Step): void {
-  const { step, movedM } = rider;
+  const { step } = rider;
   const seconds = (step.clockMs - before.clockMs) / 1000;
+  const straightM = Math.min(rider.movedM, SPEED_LIMIT_MPS * seconds + MOST_PAUSED_GAIN_M);
   const keptUpM = Math.max(before.speedMps, step.speedMps) * seconds;
-  rider.travelM = step.way === 'paused' ? Math.min(movedM, keptUpM) : movedM;
-  rider.unseenReachM = UNSEEN_HASTE * Math.max(movedM, keptUpM, Math.max(step.topSpeedMps, GENTLE_ROLL_MPS) * seconds);
+  const flatOutM = Math.max(step.topSpeedMps, GENTLE_ROLL_MPS) * seconds;
+  rider.reappeared = Math.max(rider.movedM, Math.min(before.speedMps, step.speedMps) * seconds) > TURN_M;
+  rider.travelM = step.way === 'paused' ? Math.min(straightM, keptUpM) : straightM;
+  rider.unseenReachM = UNSEEN_HASTE * Math.max(straightM, keptUpM, flatOutM);
 }

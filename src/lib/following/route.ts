@@ -56,6 +56,8 @@ function courseOf(direction: Direction, paths: Point[][], start: Point, finish: 
       from = to;
     });
   }
+  // Shares of the length are taken, and a ride of nothing but tiny segments has none.
+  lengthM ||= 1;
   const [lon, lat] = toCoordinate(plane, start);
   const window = finishWindowOf(legs, lengthM, finish);
   return { direction, legs, lengthM, start: { ...start, lon, lat }, finish, breaksM, ...window };

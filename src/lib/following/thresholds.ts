@@ -10,6 +10,9 @@ export const OFF_ROUTE_M = 30;
 export const OFF_ROUTE_FIXES = 3;
 export const BACK_ON_ROUTE_M = 20;
 
+/** Less movement than this may be jitter. */
+export const TURN_M = 10;
+
 /** Riding this far along the route tells the direction. */
 export const TELLS_DIRECTION_M = 30;
 

@@ -1,5 +1,5 @@
 import { metresBetween } from '../geo/distance';
-import { progressOf, remainingM, riddenM, type Attempt } from './attempt';
+import { progressOf, remainingM, type Attempt } from './attempt';
 import { shortOfFinishM } from './finish';
 import { isWaiting } from './gate';
 import { isOnTheClock } from './lead';
@@ -7,7 +7,7 @@ import type { Rider } from './rider';
 import { distanceToRoute } from './route';
 import { timeAt } from './splits';
 import type { Following } from './state';
-import { NEAR_END_M } from './thresholds';
+import { END_CIRCLE_M, NEAR_END_M } from './thresholds';
 import type { Direction, FollowView } from './types';
 
 export function followViewOf(following: Following, clockMs: number, recording: boolean): FollowView {
@@ -18,7 +18,7 @@ export function followViewOf(following: Following, clockMs: number, recording: b
   if (finish) return { stage: 'finished', ...finish, offRouteM };
   if (!lead || onlyTouchedStart(following, lead)) return approachView(following, rider, offRouteM);
 
-  const direction = isDirectionOpen(following, lead) ? null : lead.course.direction;
+  const direction = lead.directionTold ? lead.course.direction : null;
   const remaining = remainingM(lead);
   const progress = 1 - remaining / lead.course.lengthM;
   if (lead.startMs === null || !isOnTheClock(lead)) {
@@ -45,20 +45,11 @@ function approachView({ gates, watch }: Following, { step }: Rider, offRouteM: n
   const toForwardM = metresBetween(gates.forward.course.start, step);
   const toBackwardM = metresBetween(gates.backward.course.start, step);
   const nearer: Direction = toForwardM <= toBackwardM ? 'forward' : 'backward';
-  const isAtOneEnd = watch.offFixes === 0 && toForwardM <= NEAR_END_M !== toBackwardM <= NEAR_END_M;
   const toStartM = Math.min(toForwardM, toBackwardM);
+  const endsDiffer =
+    Math.abs(toForwardM - toBackwardM) > END_CIRCLE_M && Math.max(toForwardM, toBackwardM) > NEAR_END_M;
+  const isAtOneEnd = watch.offFixes === 0 && toStartM <= NEAR_END_M && endsDiffer;
   return { stage: 'approaching', toStartM, direction: isAtOneEnd ? nearer : null, offRouteM };
-}
-
-/** Halfway round with both directions still fitting, the route is an out-and-back and nothing will tell them apart. */
-function isDirectionOpen({ attempts }: Following, lead: Attempt): boolean {
-  const isTimed = lead.startMs !== null;
-  return (
-    attempts.some(
-      (other) =>
-        other.course !== lead.course && !other.ruledOut && (isTimed ? other.startMs !== null : other.streakM > 0),
-    ) && riddenM(lead) < lead.course.lengthM / 2
-  );
 }
 
 /** Compared as of the last fix, since progress is not known for any later moment. */

@@ -27,7 +27,7 @@ function pointCount(lines: Line[]): number {
   return lines.reduce((count, line) => count + line.length, 0);
 }
 
-/** Forty laps look like one, so a leg is kept only if much of it crosses grid cells that none before it did. */
+/** Forty laps look like one, so a leg is kept only if it crosses a grid cell that none before it did. */
 function withoutRetracing(lines: Line[], plane: Plane, cellM: number): Line[] {
   const drawn = new Set<number>();
   const kept: Line[] = [];
@@ -45,7 +45,7 @@ function withoutRetracing(lines: Line[], plane: Plane, cellM: number): Line[] {
       else kept.push([from, to]);
     });
   }
-  return kept;
+  return [...kept, ...lines.slice(-1).map((line) => line.slice(-2))];
 }
 
 function cellsAlong(from: Point, to: Point, cellM: number): number[] {
