@@ -1,4 +1,4 @@
-export interface Random {
+interface Random {
   between(low: number, high: number): number;
   /** Normally distributed around 0. */
   normal(deviation: number): number;

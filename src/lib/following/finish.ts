@@ -2,6 +2,7 @@ import { metresApart } from '../geo/plane';
 import { canComplete, createAttempt, progressOf, remainingM, riddenM, type Attempt } from './attempt';
 import { betterReading, fitsCloser } from './direction';
 import type { Rider } from './rider';
+import { halfLapM } from './route';
 import { tableOf } from './splits';
 import { copyFollowing, type Following, type TimedRun } from './state';
 import { COMPLETE_SHARE, END_CIRCLE_M, NEAR_END_M, RIDES_ROUTE_M, ROLL_OUT_M } from './thresholds';
@@ -35,8 +36,8 @@ export function closedFollowing(following: Following): Following {
 
 function isAtFinish(following: Following, run: Attempt): boolean {
   const gate = following.gates[run.course.direction === 'forward' ? 'backward' : 'forward'];
-  if (gate.distanceM > END_CIRCLE_M || !isOnLastLap(run) || riddenM(run) < COMPLETE_SHARE * run.course.lengthM)
-    return false;
+  if (gate.distanceM > END_CIRCLE_M || !isOnLastLap(run)) return false;
+  if (riddenM(run) < COMPLETE_SHARE * run.course.lengthM) return false;
   const opposite = oppositeOf(following, run);
   return !opposite || !fitsCloser(opposite, run);
 }
@@ -100,5 +101,5 @@ function clearForNextRun(following: Following): void {
 }
 
 function hasJustBegun({ startMs, travelM, course }: Attempt): boolean {
-  return startMs !== null && travelM < course.lengthM - course.lastLapFromM;
+  return startMs !== null && travelM < halfLapM(course);
 }

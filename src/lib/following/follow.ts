@@ -36,6 +36,7 @@ export function follow(following: Following, step: Step, cues: FollowCue[]): voi
     noteOnRoute(watch, route, rider);
   } else {
     if (noteOffRoute(watch, following.lead)) cues.push({ cue: 'offRoute' });
+    // Having left the route after a finish, the rider may come back to it with no clock running.
     if (!watch.armed) following.told.untimed = false;
   }
 
@@ -53,6 +54,7 @@ function advanceAttempts({ attempts, lead, watch, race }: Following, rider: Ride
   const wasOff = watch.offFixes > 0;
   const stillOff = wasOff && isOffRoute(watch, race.route, rider);
   let placed = false;
+  // Loops on this path count by index, since an interpreter pays dearly for iterators.
   for (let index = 0, attempt = attempts[0]; attempt; attempt = attempts[++index]) {
     const outrun = lead !== null && attempt !== lead && isOutrun(attempt, lead);
     if (outrun && (attempt.startMs === null || attempt.astrayM >= RIDES_ROUTE_M)) continue;

@@ -56,7 +56,9 @@ function watchVisit(gate: Gate, { step }: Rider): Start | null {
   if (insideAtMs === null) gate.stoodMs = 0;
   if (!step.departure || insideAtMs === null) return null;
   gate.stoodMs += step.departure.stoodMs;
-  return gate.stoodMs >= WAIT_MS ? { by: 'movingOff', clockMs: Math.min(step.departure.clockMs, insideAtMs) } : null;
+  if (gate.stoodMs < WAIT_MS) return null;
+  // Creeping out of the circle earns no head start.
+  return { by: 'movingOff', clockMs: Math.min(step.departure.clockMs, gate.insideAtMs ?? insideAtMs) };
 }
 
 /** The rider has stood in the circle for so long that the run will begin on moving off. */

@@ -1,5 +1,5 @@
 import { metresApart } from '../geo/plane';
-import { canComplete, gainedWhilePaused, isGoingWell, riddenM, skippedTooMuch, type Attempt } from './attempt';
+import { canComplete, gainedWhilePaused, provenProgressOf, riddenM, skippedTooMuch, type Attempt } from './attempt';
 import { betterReading } from './direction';
 import { bestIncompleteOf } from './result';
 import type { Following } from './state';
@@ -47,19 +47,20 @@ export function isAboutToArrive({ rider }: Following, { course }: Attempt): bool
 }
 
 function outrides(challenger: Attempt, lead: Attempt): boolean {
-  if (challenger.underWay !== lead.underWay) {
-    return challenger.underWay || (lead.missedFixes > 0 && lead.astrayM >= NO_RETURN_M);
-  }
-  if (lead.astrayM >= TELLS_DIRECTION_M) {
-    return !isGoingWell(lead) || riddenM(challenger) >= riddenM(lead) || lead.astrayM >= NO_RETURN_M;
-  }
-  if (lead.underWay) {
-    const fitsBetter =
-      challenger.course !== lead.course &&
-      !isFarBehind(challenger, lead) &&
-      betterReading(lead, challenger) === challenger;
-    return (fitsBetter || !isOnTheClock(lead)) && canComplete(challenger);
-  }
+  const leadIsAstray = lead.astrayM >= TELLS_DIRECTION_M;
+  if (challenger.underWay && lead.underWay) return outridesRun(challenger, lead, leadIsAstray);
+  if (challenger.underWay) return leadIsAstray || canComplete(challenger);
+  if (lead.underWay) return lead.missedFixes > 0 && lead.astrayM >= NO_RETURN_M;
+  if (leadIsAstray) return true;
   if (lead.startMs !== null || !lead.place || !challenger.place) return false;
   return lead.place.offsetM - challenger.place.offsetM >= CLEARLY_NEARER_M;
+}
+
+function outridesRun(challenger: Attempt, lead: Attempt, leadIsAstray: boolean): boolean {
+  if (leadIsAstray) return !canComplete(lead) || riddenM(challenger) >= riddenM(lead) || lead.astrayM >= NO_RETURN_M;
+  const fitsBetter =
+    challenger.course === lead.course
+      ? provenProgressOf(challenger) > (lead.rivalAtM ?? Infinity)
+      : !isFarBehind(challenger, lead) && betterReading(lead, challenger) === challenger;
+  return (fitsBetter || !isOnTheClock(lead)) && canComplete(challenger);
 }

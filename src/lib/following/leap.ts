@@ -3,7 +3,7 @@ import type { Attempt } from './attempt';
 import { cover } from './coverage';
 import { pointAt, type Place } from './leg';
 import type { Rider } from './rider';
-import type { Course } from './route';
+import { halfLapM, type Course } from './route';
 import { OFF_ROUTE_FIXES, OFF_ROUTE_M } from './thresholds';
 
 /** One fix after a loss of signal is too little to tell the direction by. */
@@ -27,8 +27,8 @@ export function leapTo(attempt: Attempt, from: Place | null, to: Place, rider: R
     attempt.unprovenM = from === anchor ? 0 : attempt.unprovenM - gainM;
   } else {
     // A turn shows only after a few metres, and those were already ridden on the new stretch.
-    if (stayedOnRoute && to.alignment > 0)
-      cover(coverage, Math.max(0, to.progressM - Math.min(astrayM, OFF_ROUTE_M)), to.progressM);
+    const turnM = stayedOnRoute && to.alignment > 0 ? Math.min(astrayM, OFF_ROUTE_M, to.progressM) : 0;
+    cover(coverage, to.progressM - turnM, to.progressM);
     attempt.streakM = 0;
     attempt.unprovenM = anchor && attempt.startMs !== null ? Math.abs(to.progressM - anchor.progressM) : 0;
   }
@@ -47,8 +47,10 @@ function spendUnseen(attempt: Attempt, gainM: number, to: Place, rider: Rider): 
   return crossedM;
 }
 
-/** Where the original milled about on one spot, passing that spot rides all of it. */
-function isKnot({ legs }: Course, from: Place, to: Place): boolean {
+/** Where the original milled about on one spot, passing that spot rides all of it. A tiny lap is no such spot. */
+function isKnot(course: Course, from: Place, to: Place): boolean {
+  if (to.progressM - from.progressM >= halfLapM(course)) return false;
+  const { legs } = course;
   const entry = pointAt(from);
   const exit = pointAt(to);
   for (let leg = legs[from.leg.index + 1]; leg && leg.index <= to.leg.index; leg = legs[leg.index + 1]) {

@@ -17,11 +17,15 @@ export function notePause(attempt: Attempt, rider: Rider): void {
     : { progressM: place.progressM, travelM, gainM: pausedGainM, moved };
 }
 
-/** Progress since the pause that riding does not explain. It is measured anew until the heading confirms the place. */
-export function measurePausedGain(attempt: Attempt, place: Place): void {
+/**
+ * Progress since the pause that riding does not explain. The first place found is the least that fits, so the next
+ * few fixes can only raise the gain, unless the rider is found on another stretch.
+ */
+export function measurePausedGain(attempt: Attempt, place: Place, foundAnew: boolean): void {
   const { pause } = attempt;
   if (!pause) return;
   const unexplainedM = place.progressM - pause.progressM - (attempt.travelM - pause.travelM);
-  attempt.pausedGainM = pause.gainM + Math.max(0, unexplainedM);
+  const gainM = pause.gainM + Math.max(0, unexplainedM);
+  attempt.pausedGainM = foundAnew ? gainM : Math.max(gainM, attempt.pausedGainM);
   if (!pause.moved || attempt.streakM >= TELLS_DIRECTION_M) attempt.pause = null;
 }

@@ -34,10 +34,10 @@ export function advance(attempt: Attempt, route: Route, rider: Rider, scope: Sco
 
   if (was && !elsewhere) rideOn(attempt, was, place, rider);
   else leapTo(attempt, lastSureOf(attempt, rider), place, rider);
+  if (attempt.pause) measurePausedGain(attempt, place, way === 'paused' || place !== near || attempt.missedFixes > 0);
   attempt.place = place;
   attempt.missedFixes = 0;
   attempt.offsetAreaM2 += place.offsetM * rider.travelM;
-  if (attempt.pause) measurePausedGain(attempt, place);
   if (attempt.startMs !== null && attempt.anchor === place) {
     attempt.splits = withSplit(attempt.splits, place.progressM, clockMs - attempt.startMs);
   }

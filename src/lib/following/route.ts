@@ -63,6 +63,11 @@ function courseOf(direction: Direction, paths: Point[][], start: Point, finish: 
   return { direction, legs, lengthM, start: { ...start, lon, lat }, finish, breaksM, ...window };
 }
 
+/** Half of one lap, or of a route without laps. */
+export function halfLapM({ lengthM, lastLapFromM }: Course): number {
+  return lengthM - lastLapFromM;
+}
+
 function indexOf(legs: readonly Leg[]): Flatbush {
   const index = new Flatbush(legs.length);
   for (const { x, y, headingX, headingY, lengthM } of legs) {

@@ -27,11 +27,25 @@ test.each([
   expect(run.routeTimeMs).toBeCloseTo(240_000, -4);
 });
 
+test('a false start that covers much of a short out-and-back costs nothing either', () => {
+  const route = outAndBack(700);
+  for (const openingM of [220, 230, 240, 250]) {
+    const opening = part(route, 0, openingM);
+    const run = repeatRide(route, (rider) => rider.ride(opening).ride(reversed(opening)).ride(route));
+    expect(run.routeTimeMs).toBeCloseTo(140_000, -4);
+  }
+});
+
 test.each([true, false])('waiting at the start is still the approach (reportsSpeed %s)', (reportsSpeed) => {
   const run = repeatRide(road, (rider) => rider.approach(road, 100).stand(120).ride(road), { reportsSpeed });
   expect(run.routeTimeMs).toBeCloseTo(236_000, -4);
   expect(run.shown[100]).toMatchObject({ stage: 'timed', routeTimeMs: 0 });
   expect(run.said).toEqual(['clockStarted', 'finished']);
+});
+
+test('so is a wait during which the receiver sends nothing', () => {
+  const run = repeatRide(road, (rider) => rider.approach(road, 100).loseSignal().stand(120).regainSignal().ride(road));
+  expect(run.routeTimeMs).toBeCloseTo(236_000, -4);
 });
 
 test('a halt of under 10 s at the start is part of the run', () => {

@@ -44,8 +44,10 @@ function putOnStart(run: Attempt, start: Start, rider: Rider): void {
 }
 
 function keepsLead({ gates }: Following, lead: Attempt): boolean {
-  if (lead.underWay)
-    return lead.missedFixes === 0 && progressOf(lead) > NEAR_END_M && canComplete(lead) && isGoingWell(lead);
+  if (lead.underWay) {
+    const routeLeadsHere = lead.missedFixes === 0 && progressOf(lead) > NEAR_END_M;
+    return routeLeadsHere && canComplete(lead) && isGoingWell(lead);
+  }
   // Where both ends are one place, forward is shown until the riding tells.
   return lead.startMs !== null && lead.course.direction === 'forward' && gates.forward.arrived;
 }
@@ -60,8 +62,9 @@ export function noteUnderWay({ gates }: Following, run: Attempt): void {
 export function settleRivalry(following: Following, run: Attempt, rivalAtM: number): void {
   const rival = following.attempts.find((attempt) => attempt.course === run.course && attempt !== run);
   if (rival) {
-    const wentOn = provenProgressOf(rival) >= rivalAtM + PASSING_M;
-    if (!wentOn && !startedOver(run, rival, rivalAtM)) return;
+    const failed = !rival.pause && !isGoingWell(rival);
+    const wentOn = !failed && Math.min(provenProgressOf(rival) - rivalAtM, run.travelM) >= PASSING_M;
+    if (!wentOn && !failed && !startedOver(run, rival, rivalAtM)) return;
     const [kept, dropped] = wentOn ? [rival, run] : [run, rival];
     if (following.lead === dropped) setLead(following, kept);
     following.attempts = following.attempts.filter((attempt) => attempt !== dropped);

@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { boundsOf } from './bounds';
 import { circleAround } from './circle';

@@ -23,7 +23,7 @@ export interface JumpFilter {
   held: TrackPoint[];
 }
 
-export interface Verdict {
+interface Verdict {
   /** Empty while the fix is held. */
   accepted: TrackPoint[];
   /** `raised`: this fix may be overruled later. `upheld`: undo everything since that was said. */

@@ -7,7 +7,7 @@ import { trackLines } from '../recording/track';
 import type { RideEvent } from '../recording/types';
 import { createEngine, feedEngine, type Engine } from './engine';
 
-export type { Race, Route };
+export type { Race };
 
 interface SavedRun {
   events: readonly RideEvent[];
