@@ -76,8 +76,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: palettes.light.accent }],
-    // The router's own pages would be open to a link in mid-ride.
-    ['expo-router', { sitemap: false, notFound: false }],
+    // The router's site map would be open to a link in mid-ride.
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -8,6 +8,7 @@ import type { SystemService } from '../services/system';
 export const system: SystemService = {
   languageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
   newId: () => randomUUID(),
+  isInBackground: () => AppState.currentState === 'background',
   onForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') listener();

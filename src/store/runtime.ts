@@ -21,7 +21,8 @@ export interface Runtime {
   store: Store<AppState>;
   storage: Storage;
   session: Session;
-  deleteAllData(): Promise<void>;
+  /** `clearScreens` runs before the maps are cleared, or a row still on screen could cache its preview again. */
+  deleteAllData(clearScreens: () => Promise<void>): Promise<void>;
 }
 
 function isLanguage(code: string): code is Language {
@@ -66,8 +67,9 @@ export function startRuntime(services: Services): Runtime {
     void session.wake();
   });
 
-  async function deleteAllData(): Promise<void> {
+  async function deleteAllData(clearScreens: () => Promise<void>): Promise<void> {
     await storage.rides.removeAll();
+    await clearScreens();
     await services.tiles.clear();
     store.dispatch(filterReset());
     store.dispatch(settingsChanged(settingsSlice.getInitialState()));

@@ -28,7 +28,7 @@ export interface AppState {
   unsaved: Record<string, boolean>;
 }
 
-export interface AppStore {
+interface AppStore {
   store: Store<AppState>;
   persistor: Persistor;
   /** Settles once the stored settings and profile are in the store. */

@@ -4,7 +4,7 @@ export const COUNTDOWN_MS = COUNT_FROM * 1000;
 
 export type SpokenNumber = 1 | 2 | 3 | 4 | 5;
 
-export interface Countdown {
+interface Countdown {
   deadline: number;
   number: number;
 }

@@ -1,4 +1,4 @@
-export interface ClockParts {
+interface ClockParts {
   hours: number;
   minutes: number;
   seconds: number;

@@ -1,4 +1,5 @@
 import type { LatLon } from '../../services/location';
+import { unwrapLon } from '../geo/longitude';
 import type { Coordinate, Line } from '../geo/types';
 
 export function endsOf(lines: Line[]): { start: Coordinate; finish: Coordinate } | null {
@@ -9,5 +10,5 @@ export function endsOf(lines: Line[]): { start: Coordinate; finish: Coordinate }
 /** For other apps, which expect a longitude within ±180. */
 export function startOf(lines: Line[]): LatLon | null {
   const start = endsOf(lines)?.start;
-  return start ? { lat: start[1], lon: start[0] - 360 * Math.round(start[0] / 360) } : null;
+  return start ? { lat: start[1], lon: unwrapLon(start[0], 0) } : null;
 }

@@ -2,15 +2,17 @@ import type { Fix } from '../../services/location';
 import type { RideCommand } from '../../services/lockScreen';
 import { countdownAt, nextNumberAt, stepCountdown } from '../countdown/countdown';
 import { newestSharpFix, readyAccuracyM } from '../countdown/gpsReadiness';
+import { unwrapLon } from '../geo/longitude';
 import type { RideEvent, StoredEvent } from '../recording/types';
 import type { Race } from '../tracking/race';
 import { createTracker } from '../tracking/tracker';
-import type { RideResult } from '../tracking/types';
+import type { LiveView, RideResult } from '../tracking/types';
 import type { TimeBase } from './timeBase';
 import type { CountingIn, RidePlan, Riding, SessionCue, Stopped } from './types';
 
 // Android tears down an idle background app between two deliveries. No fix is missed, so that is no pause.
 const UNBROKEN_MS = 5000;
+const DORMANT_AFTER_MS = 15 * 60_000;
 
 export interface RideSetup {
   plan: RidePlan;
@@ -21,7 +23,7 @@ export interface RideSetup {
   recovered: boolean;
 }
 
-export interface RideOutput {
+interface RideOutput {
   store(firstSeq: number, events: StoredEvent[]): void;
   cue(cue: SessionCue): void;
 }
@@ -32,7 +34,8 @@ export interface ActiveRide {
   isCounting(): boolean;
   /** Brings the countdown up to the present. Timers freeze, so every input does this too. */
   catchUp(): void;
-  deliver(fixes: Fix[]): void;
+  /** `unattended` is true while the rider cannot be asked anything. */
+  deliver(fixes: Fix[], unattended: boolean): void;
   press(command: RideCommand): void;
   state(storageFailing: boolean): CountingIn | Riding | Stopped;
   msToNextNumber(): number;
@@ -73,10 +76,10 @@ export function createActiveRide(setup: RideSetup, output: RideOutput): ActiveRi
     if (countdown.number === 0) output.cue({ cue: 'countdownEnded' });
   }
 
-  /** Fixes that reach a restarted app take the recording up again. The time it was dead is a pause. */
+  /** Fixes that reach a restarted app in a pocket take the recording up again. The time it was dead is a pause. */
   function revive(since: number, fixes: Fix[]): void {
     const ts = fixes.find((fix) => fix.ts > since)?.ts;
-    if (ts === undefined) return;
+    if (ts === undefined || ts - since > DORMANT_AFTER_MS) return;
     diedAt = null;
     if (ts - since > UNBROKEN_MS)
       feed([
@@ -85,18 +88,27 @@ export function createActiveRide(setup: RideSetup, output: RideOutput): ActiveRi
       ]);
   }
 
+  function liveView(now: number): LiveView {
+    const view = tracker.view(diedAt ?? now);
+    if (diedAt === null && view.status !== 'paused') return view;
+    // A pause records nothing, but the map still shows where the rider is.
+    const paused = { ...view, status: 'paused', speedMps: 0 } as const;
+    if (!sharpFix || !view.position) return paused;
+    return { ...paused, position: [unwrapLon(sharpFix.lon, view.position[0]), sharpFix.lat] };
+  }
+
   return {
     plan,
     catchUp,
     isCounting: () => countdown.number > 0,
     msToNextNumber: () => nextNumberAt(countdown) - time.now(),
 
-    deliver(delivered) {
+    deliver(delivered, unattended) {
       const fixes = time.align(delivered);
       sharpFix = newestSharpFix(sharpFix, fixes);
       catchUp();
-      if (diedAt !== null) revive(diedAt, fixes);
-      feed(fixes);
+      if (diedAt !== null && unattended) revive(diedAt, fixes);
+      if (diedAt === null) feed(fixes);
     },
 
     press(command) {
@@ -111,10 +123,18 @@ export function createActiveRide(setup: RideSetup, output: RideOutput): ActiveRi
       const gpsAccuracyM = readyAccuracyM(sharpFix, now);
       const { number, deadline } = countdown;
       if (number > 0) return { phase: 'countdown', plan, gpsAccuracyM, number, remainingMs: deadline - now };
-      const live =
-        diedAt === null ? tracker.view(now) : { ...tracker.view(diedAt), status: 'paused' as const, speedMps: 0 };
+      const live = liveView(now);
       if (live.status === 'stopped') return { phase: 'stopped', plan, result: (result ??= tracker.result()) };
-      return { phase: 'riding', plan, gpsAccuracyM, live, recovered, storageFailing };
+      const dormant = diedAt !== null && now - diedAt > DORMANT_AFTER_MS;
+      return {
+        phase: 'riding',
+        plan,
+        gpsAccuracyM,
+        live,
+        recovered,
+        dormant,
+        storageFailing: storageFailing && plan.record,
+      };
     },
   };
 }

@@ -3,7 +3,7 @@ import type { Storage } from '../storage';
 import { type Race, raceOf, routeOf } from '../tracking/race';
 import type { FollowedRoute } from './types';
 
-export interface LoadedRoute {
+interface LoadedRoute {
   route: FollowedRoute;
   race: Race;
 }

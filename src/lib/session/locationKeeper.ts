@@ -6,7 +6,7 @@ import type { Wording } from '../format/wording';
 import type { SessionState } from './types';
 
 /** Keeps location running from the start of the countdown to Stop or Cancel, and never beyond. */
-export interface LocationKeeper {
+interface LocationKeeper {
   follow(state: SessionState): void;
   /** Starts a live ride's updates again. Android refuses that from the background, or with location switched off. */
   restart(): void;
@@ -17,7 +17,7 @@ type Need = 'on' | 'off' | 'asFound';
 
 function needOf(state: SessionState): Need {
   // After a restart, updates that outlived the app go on, and ones that did not wait for the rider's choice.
-  if (state.phase === 'riding') return state.recovered ? 'asFound' : 'on';
+  if (state.phase === 'riding' && !state.dormant) return state.recovered ? 'asFound' : 'on';
   return state.phase === 'countdown' ? 'on' : 'off';
 }
 

@@ -10,7 +10,7 @@ import type { SessionState } from './types';
 const REFRESH_MS = 5000;
 
 /** Keeps the notification or Live Activity in step with the ride, and gone without one. */
-export interface LockScreenKeeper {
+interface LockScreenKeeper {
   follow(state: SessionState): void;
   /** Shows the next state even if it looks the same. An iPhone starts a Live Activity only in the foreground. */
   forget(): void;
@@ -26,7 +26,7 @@ export function createLockScreenKeeper(
 
   return {
     follow(state) {
-      const live = state.phase === 'countdown' || state.phase === 'riding' ? state : null;
+      const live = state.phase === 'countdown' || (state.phase === 'riding' && !state.dormant) ? state : null;
       const recovered = state.phase === 'riding' && state.recovered;
       const refresh = state.phase === 'riding' ? Math.floor(state.live.movingMs / REFRESH_MS) : 0;
       const gist = live ? [lockScreenPhase(live), lockScreenStatus(live, wording()), recovered, refresh].join() : '';

@@ -9,9 +9,9 @@ import { ownRouteTimeMs } from '../tracking/race';
 import { type ActiveRide, createActiveRide, lastMomentOf, type RideSetup } from './activeRide';
 import { createOutbox } from './outbox';
 import { setUpNewRide, setUpUnfinishedRide } from './rideSetup';
-import type { RideRequest, SessionCue, SessionState } from './types';
+import type { RideRequest, SessionCue, SessionState, Stopped } from './types';
 
-export interface SessionListener {
+interface SessionListener {
   state(state: SessionState): void;
   cue(cue: SessionCue): void;
 }
@@ -88,14 +88,14 @@ export function createSession(
     if (ride.isCounting()) listener.cue({ cue: 'countdownBegan' });
   }
 
-  function cancel({ plan }: ActiveRide): void {
+  function cancel(): void {
     listener.cue({ cue: 'cancelled' });
-    outbox.add(() => journal.discard(plan.id));
+    outbox.replaceAll(journal.discardUnfinished);
     ride = null;
   }
 
   /** Ends a stopped ride, unless `conclude` rejects. */
-  function close(conclude: (stopped: Extract<SessionState, { phase: 'stopped' }>) => Promise<void>): Promise<void> {
+  function close(conclude: (stopped: Stopped) => Promise<void>): Promise<void> {
     return lifecycle.runExclusive(async () => {
       const state = ride?.state(storageFailing);
       if (state?.phase !== 'stopped') return;
@@ -133,17 +133,17 @@ export function createSession(
 
     cancelCountdown: () =>
       withRide((current) => {
-        if (current.isCounting()) cancel(current);
+        if (current.isCounting()) cancel();
       }),
 
-    deliver: (fixes) => withRide((current) => current.deliver(fixes)),
+    deliver: (fixes) => withRide((current) => current.deliver(fixes, system.isInBackground())),
 
     press: (command, rideId) =>
       withRide((current) => {
         if (rideId && (rideId !== current.plan.id || current.state(storageFailing).phase === 'stopped')) return;
         current.catchUp();
         if (!current.isCounting()) current.press(command);
-        else if (command === 'stop') cancel(current);
+        else if (command === 'stop') cancel();
       }),
 
     save: (title) =>
@@ -154,8 +154,8 @@ export function createSession(
       }),
 
     discard: () =>
-      close(async ({ plan }) => {
-        outbox.add(() => journal.discard(plan.id));
+      close(async () => {
+        outbox.replaceAll(journal.discardUnfinished);
         await publishAndStore();
       }),
   };

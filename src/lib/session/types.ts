@@ -45,6 +45,8 @@ export interface Riding extends Underway {
   live: LiveView;
   /** The app restarted, and the rider has yet to choose between resuming and finishing. */
   recovered: boolean;
+  /** The app has been dead for so long that the rider has probably moved on. Only they can take it up again. */
+  dormant: boolean;
   storageFailing: boolean;
 }
 

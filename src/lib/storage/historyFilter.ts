@@ -25,7 +25,7 @@ export const NO_FILTER: HistoryFilter = {
   route: null,
 };
 
-export interface Condition {
+interface Condition {
   where: string;
   params: SqlValue[];
 }

@@ -116,6 +116,6 @@ export function createJournal({ withSql, transact }: Database): RideJournal {
         await insertRows(sql, 'shapes', rideId, [[JSON.stringify(ride.outline), JSON.stringify(ride.lines)]]);
       }),
 
-    discard: (rideId) => withSql((sql) => sql.run(`DELETE FROM rides WHERE id = ? AND status <> 'saved'`, [rideId])),
+    discardUnfinished: () => withSql((sql) => sql.run(`DELETE FROM rides WHERE status <> 'saved'`, [])),
   };
 }

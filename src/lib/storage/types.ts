@@ -46,5 +46,5 @@ export interface RideJournal {
   /** Any ride's points and presses, in the order they were appended. */
   events(rideId: string): Promise<StoredEvent[]>;
   save(rideId: string, ride: FinishedRide): Promise<void>;
-  discard(rideId: string): Promise<void>;
+  discardUnfinished(): Promise<void>;
 }
