@@ -20,7 +20,7 @@ export const RIDES = 'rides';
 
 const LATEST_RIDES = 3;
 
-export interface Overview {
+interface Overview {
   totals: Totals;
   latest: Ride[];
 }

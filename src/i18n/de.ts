@@ -255,7 +255,7 @@ export const de: typeof en = {
     openSettings: 'Systemeinstellungen öffnen',
     askAgain: 'Standort erlauben',
     backgroundMissing: 'Ohne Standortzugriff „Immer“ kann die Aufnahme bei gesperrtem Bildschirm stoppen.',
-    whileRiding: 'Rollspur bekommt keine Position: {{status}}.',
+    whileRiding: 'Keine Position: {{status}}.',
     reasons: {
       precise: 'Dein genauer Standort zeichnet die Spur und misst Tempo und Distanz.',
       pocket:

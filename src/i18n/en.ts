@@ -71,7 +71,7 @@ export const en = {
     seeAll: 'See all',
     start: 'Start ride',
     empty: 'No rides yet, start your first ride.',
-    emptyBody: 'Every ride you save is a route you can race again.',
+    emptyBody: 'Save a ride, then race it again.',
   },
   start: {
     question: 'What are you riding?',
@@ -115,7 +115,7 @@ export const en = {
       finished: 'Finished',
     },
     approachHint: 'The clock starts inside a green circle.',
-    untimedHint: 'Begin in a green circle to get a route time.',
+    untimedHint: 'A run begins in a green circle.',
     offRoute: 'Off route',
     offRouteHint: 'Head back to the route.',
     away: '{{value}} {{unit}} away',
@@ -254,7 +254,7 @@ export const en = {
     openSettings: 'Open system settings',
     askAgain: 'Allow location',
     backgroundMissing: 'Without location set to “Always”, recording may stop when the screen locks.',
-    whileRiding: 'Rollspur gets no position: {{status}}.',
+    whileRiding: 'No position: {{status}}.',
     reasons: {
       precise: 'Your precise location draws the trail and measures speed and distance.',
       pocket: '“Always” keeps it recording in your pocket, and notifications put Pause and Stop on the lock screen.',

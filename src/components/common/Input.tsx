@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { typeScale } from '../../constants/theme';
 import { useColors, useScheme } from '../../hooks/useTheme';
 import { clipEdit } from '../../lib/text/typedText';
+import { layout } from './layout';
 import { largestScaleOf } from './Text';
 
 export interface InputProps extends TextInputProps {
@@ -14,7 +15,7 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** A bare input. It keeps the limit itself, because the system's `maxLength` cuts an emoji in half. */
+/** An input for a frame to go around. It keeps the limit itself, because the system's `maxLength` cuts an emoji in half. */
 export function Input({ label, limit, value, onChangeText, style, ...rest }: InputProps): ReactElement {
   const colors = useColors();
   return (
@@ -26,11 +27,10 @@ export function Input({ label, limit, value, onChangeText, style, ...rest }: Inp
       cursorColor={colors.accent}
       keyboardAppearance={useScheme()}
       maxFontSizeMultiplier={largestScaleOf('body')}
-      style={[typeScale.body, styles.bare, { color: colors.ink }, style]}
+      style={[typeScale.body, styles.bare, layout.noFocusRing, { color: colors.ink }, style]}
       {...rest}
     />
   );
 }
 
-// The frame around it shows the focus.
-const styles = StyleSheet.create({ bare: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 } });
+const styles = StyleSheet.create({ bare: { minWidth: 0, padding: 0 } });

@@ -15,7 +15,7 @@ const RISE_PT = 120;
 const DRAG_TO_CLOSE_PT = 80;
 const SETTLE = { duration: 220, easing: Easing.out(Easing.cubic) };
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   onClose(): void;
   children?: ReactNode;
@@ -37,7 +37,12 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xl }]}>
-      <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, layout.noFocusRing]}
+      />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[styles.sheet, { paddingBottom: bottom + space.md }, position]}

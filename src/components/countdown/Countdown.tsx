@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { space } from '../../constants/theme';
 import { useAppSelector, useDuring } from '../../hooks/useAppSelector';
+import { useDelayed } from '../../hooks/useDelayed';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWording } from '../../hooks/useWording';
 import { SPOKEN_FROM } from '../../lib/countdown/countdown';
@@ -17,12 +18,15 @@ import { BackgroundWarning } from '../start/BackgroundWarning';
 import { CountdownDial } from './CountdownDial';
 
 const COUNTED_OUT = { number: 0, remainingMs: 0 };
+// Cancel appears where Start was, so the second tap of a double tap would land on it.
+const DOUBLE_TAP_MS = 400;
 
 export function Countdown({ plan: { activity, route, record } }: { plan: RidePlan }): ReactElement {
   const { session } = useRuntime();
   const { t } = useWording();
   const count = useDuring('countdown', ({ number, remainingMs }) => ({ number, remainingMs })) ?? COUNTED_OUT;
   const accuracyM = useAppSelector(({ liveRide }) => ('gpsAccuracyM' in liveRide ? liveRide.gpsAccuracyM : null));
+  const settled = useDelayed(true, DOUBLE_TAP_MS, false);
   const withoutGps = t(record ? 'countdown.startsAnyway' : 'countdown.followsAnyway');
 
   // The app's own voice says the last five, so a screen reader adds only the numbers before them.
@@ -35,7 +39,7 @@ export function Countdown({ plan: { activity, route, record } }: { plan: RidePla
       kind="secondary"
       size="ride"
       label={t('common.cancel')}
-      disabled={count.number === 0}
+      disabled={!settled || count.number === 0}
       onPress={session.cancelCountdown}
     />
   );

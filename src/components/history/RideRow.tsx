@@ -16,7 +16,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { StaticMap } from '../map/StaticMap';
 
-export const RIDE_ROW_PT = 98;
+export const RIDE_ROW_PT = 102;
 
 function runBadge(ride: Ride, { t, spokenDuration }: Wording): (BadgeProps & { spoken: string }) | null {
   if (!ride.isBest && ride.followedRideId === null) return null;
@@ -77,7 +77,7 @@ export const RideRow = memo(function RideRow({ ride, today }: { ride: Ride; toda
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: RIDE_ROW_PT, gap: space.md, paddingVertical: space.sm, paddingLeft: 10, paddingRight: space.md },
+  row: { minHeight: RIDE_ROW_PT, gap: space.md, paddingVertical: space.sm, paddingHorizontal: space.md },
   line: { columnGap: space.xs },
   title: { flexGrow: 1, width: '35%' },
   figures: { alignItems: 'baseline' },

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { RIDES } from '../../hooks/useRideQueries';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWording } from '../../hooks/useWording';
 import { Confirm } from '../common/Confirm';
@@ -16,9 +17,9 @@ function DeleteAllPrompt({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useWording();
   const [typed, setTyped] = useState('');
   const deleting = useMutation({
-    mutationFn: deleteAllData,
-    onSettled: () => void queries.resetQueries(),
+    mutationFn: () => deleteAllData(() => queries.resetQueries({ queryKey: [RIDES] })),
     onSuccess() {
+      queries.removeQueries({ type: 'inactive' });
       onClose();
       router.navigate('/');
     },
