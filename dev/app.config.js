@@ -7,5 +7,5 @@ module.exports = {
   platforms: ['web'],
   web: { output: 'single', favicon: '../assets/favicon.png' },
   updates: { enabled: false },
-  extra: { router: { sitemap: false, notFound: false } },
+  extra: { router: { sitemap: false } },
 };

@@ -33,6 +33,12 @@ aside button {
   cursor: pointer;
 }
 
+/* A phone keeps a covered screen laid out. Here it would collapse, and its list would lose its place. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .easel {
   position: fixed;
   top: 0;

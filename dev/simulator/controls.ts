@@ -55,6 +55,8 @@ export interface LogEntry {
 interface Phone {
   locked: boolean;
   locating: boolean;
+  /** Time is being skipped, faster than anyone could watch. */
+  skipping: boolean;
   lockScreen: LockScreenContent | null;
   log: LogEntry[];
 }
@@ -69,7 +71,7 @@ const controlsSlice = createSlice({
 
 const phoneSlice = createSlice({
   name: 'phone',
-  initialState: { locked: false, locating: false, lockScreen: null, log: [] } as Phone,
+  initialState: { locked: false, locating: false, skipping: false, lockScreen: null, log: [] } as Phone,
   reducers: { changed: (state, change: PayloadAction<Partial<Phone>>) => ({ ...state, ...change.payload }) },
 });
 

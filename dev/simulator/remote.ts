@@ -2,7 +2,7 @@ import type { Runtime } from '../../src/store/runtime';
 import { drawnLayers } from '../standIns/BrowserMap';
 import { phone, setControls, setPhone } from './controls';
 import { SAMPLE_SETS, type SampleSet } from '../samples';
-import { clock, rideOn, stand } from './world';
+import { clock, deadline, rideOn, stand } from './world';
 
 /** The panel's powers, for scripts that drive the preview. */
 export interface Remote {
@@ -10,8 +10,11 @@ export interface Remote {
   phone: typeof phone;
   rideOn: typeof rideOn;
   stand: typeof stand;
+  deadline: typeof deadline;
   drawnLayers: typeof drawnLayers;
   lock(locked: boolean): void;
+  /** Settles once the writes that are under way are through. */
+  written(): Promise<unknown>;
   /** The app shows them after a reload. */
   addRides(set: SampleSet): Promise<void>;
 }
@@ -22,14 +25,16 @@ declare global {
   }
 }
 
-export function createRemote({ storage }: Runtime): Remote {
+export function createRemote({ storage, session }: Runtime): Remote {
   return {
     set: setControls,
     phone,
     rideOn,
     stand,
+    deadline,
     drawnLayers,
     lock: (locked) => setPhone({ locked }),
+    written: () => session.wake().then(storage.journal.unfinished),
     addRides: (set) => SAMPLE_SETS[set](storage, clock.now()),
   };
 }

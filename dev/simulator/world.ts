@@ -1,7 +1,7 @@
 import type { SessionState } from '../../src/lib/session/types';
 import type { Fix } from '../../src/services/location';
 import { createSimulatedClock } from '../standIns/clock';
-import { controls, watch } from './controls';
+import { controls, setPhone, watch } from './controls';
 import { createRider, type Rider } from './rider';
 
 const STORAGE_KEY = 'simulator.time';
@@ -12,6 +12,7 @@ addEventListener('pagehide', () => localStorage.setItem(STORAGE_KEY, String(cloc
 
 let rider: Rider | null = null;
 let session: SessionState = { phase: 'loading' };
+let countdownEnd = 0;
 let pushed: boolean | null = null;
 
 function applyTimeLapse(): void {
@@ -22,9 +23,16 @@ watch(() => controls().timeLapse, applyTimeLapse);
 
 /** The rider watches the app: waits for the count, rolls while it records, and stands while it is paused. */
 export function observe(state: SessionState): void {
+  if (state.phase === 'countdown' && session.phase !== 'countdown')
+    countdownEnd = performance.now() + state.remainingMs;
   session = state;
   if ('plan' in state && state.plan.id !== rider?.rideId) rider = createRider(state.plan);
   applyTimeLapse();
+}
+
+/** When the latest countdown was due to end, on the same clock as the log. */
+export function deadline(): number {
+  return countdownEnd;
 }
 
 export function nextFix(): Fix | null {
@@ -36,8 +44,10 @@ export function nextFix(): Fix | null {
 async function pass(seconds: number, rolling: boolean): Promise<void> {
   if (pushed !== null) return;
   pushed = rolling;
+  setPhone({ skipping: true });
   for (let left = seconds; left > 0 && !(rolling && rider?.hasArrived()); left--) await clock.advance(1000);
   pushed = null;
+  setPhone({ skipping: false });
 }
 
 /** Rides on at once, paused or not, as far as the way goes. */

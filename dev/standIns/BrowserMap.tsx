@@ -12,6 +12,8 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 import { createPortal } from 'react-dom';
 
 import type { MapCamera, MapOverlay, MapPin, MapSurfaceProps } from '../../src/services/mapSurface';
+import { useSimulation } from '../panel/useSimulation';
+import { phone } from '../simulator/controls';
 
 setWorkerUrl('/map-worker.mjs');
 
@@ -58,6 +60,7 @@ export function BrowserMap({ mapStyle, overlays, pins, camera, onPan }: MapSurfa
   const container = useRef<HTMLDivElement>(null);
   const drawn = useRef<MapOverlay[]>([]);
   const [map, setMap] = useState<GlMap | null>(null);
+  const skipping = useSimulation(() => phone().skipping);
   const panned = useEffectEvent(onPan);
   const settle = useEffectEvent((target: GlMap) => look(target, camera, 0));
 
@@ -85,14 +88,14 @@ export function BrowserMap({ mapStyle, overlays, pins, camera, onPan }: MapSurfa
   }, [mapStyle]);
 
   useEffect(() => {
-    if (!map) return;
+    if (!map || skipping) return;
     redraw(map, drawn.current, overlays);
     drawn.current = overlays;
-  }, [map, overlays]);
+  }, [map, overlays, skipping]);
 
   useEffect(() => {
-    if (map) look(map, camera, GLIDE_MS);
-  }, [map, camera]);
+    if (map && !skipping) look(map, camera, GLIDE_MS);
+  }, [map, camera, skipping]);
 
   return (
     <div ref={container} style={{ position: 'absolute', inset: 0 }}>

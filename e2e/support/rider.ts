@@ -137,6 +137,11 @@ export class Rider {
     await expect.poll(() => this.page.evaluate(() => window.simulator.drawnLayers().join())).toMatch(layer);
   }
 
+  async relaunch(link = this.page.url()) {
+    await this.page.evaluate(() => window.simulator.written());
+    await this.page.goto(link);
+  }
+
   async addRides(set: SampleSet) {
     await this.page.evaluate((name) => window.simulator.addRides(name), set);
     await this.page.reload();
