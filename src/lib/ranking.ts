@@ -2,7 +2,7 @@ import type { Direction, Finish } from './following/types';
 import { shownGapMs } from './format/durations';
 import type { Ride } from './storage/types';
 
-export type TimedRide = Ride & { routeTimeMs: number };
+type TimedRide = Ride & { routeTimeMs: number };
 
 export function isTimed(ride: Ride): ride is TimedRide {
   return ride.routeTimeMs !== null;
@@ -18,7 +18,7 @@ export function directionOf(ride: Ride): Direction | null {
   return ride.followedRideId === null ? 'forward' : ride.followDirection;
 }
 
-export interface DirectionBest {
+interface DirectionBest {
   ride: TimedRide;
   direction: Direction;
 }
