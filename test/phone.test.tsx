@@ -139,3 +139,30 @@ it("opens wherever the ride is when the Live Activity's link launches the app", 
   await relaunchByLink();
   expectOnScreen('Latest rides');
 });
+
+it('tells a screen reader the numbers that the voice leaves out, and lets it stop without holding', async () => {
+  await phone.showScreens();
+  const announce = jest.spyOn(jest.requireActual('react-native').AccessibilityInfo, 'announceForAccessibility');
+  for (const button of ['Start ride', 'Start', 'Continue']) await phone.tap(button);
+  await phone.roll(12);
+  expect([...announce.mock.calls.flat(), ...heard()].join(' ')).toBe('10 9 8 7 6 five four three two one');
+  await phone.activateByScreenReader('Hold to stop');
+  expectOnScreen('Ride summary');
+});
+
+if (isAndroid) {
+  it('lets the back button cancel a countdown, but neither end nor hide a ride', async () => {
+    await phone.showScreens();
+    const listen = jest.spyOn(jest.requireActual('react-native').BackHandler, 'addEventListener');
+    const pressBack = () => phone.settle(() => expect((listen.mock.lastCall?.[1] as () => boolean)()).toBe(true));
+    for (const button of ['Start ride', 'Start', 'Continue']) await phone.tap(button);
+    await pressBack();
+    await phone.wait(1000);
+    expectNothingLeftRunning();
+    for (const button of ['Start ride', 'Start']) await phone.tap(button);
+    await phone.roll(12);
+    await pressBack();
+    await phone.roll(1);
+    expectOnScreen('Recording', '00:00:03');
+  });
+}

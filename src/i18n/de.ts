@@ -83,7 +83,7 @@ export const de: typeof en = {
     failed: 'Die Fahrt ließ sich nicht starten. Versuch es bitte noch einmal.',
   },
   countdown: {
-    startsAnyway: 'Die Aufnahme startet bei 0, auch ohne GPS.',
+    startsAnyway: 'Aufnahme ab 0, auch ohne GPS.',
     followsAnyway: 'Es geht bei 0 los, auch ohne GPS.',
     pocket: 'Steck dein Handy ein. Wir zählen runter.',
   },
@@ -112,7 +112,7 @@ export const de: typeof en = {
     justFollow: 'Nur folgen',
     justFollowHint: 'Die Uhr startet an einem der beiden Enden, und hinterher wird nichts gespeichert.',
     stages: { approaching: 'Fahr zum Start', untimed: 'Ohne Zeitnahme', timed: 'Die Uhr läuft', finished: 'Im Ziel' },
-    approachHint: 'Die Uhr startet in einem grünen Kreis.',
+    approachHint: 'Die Uhr startet im grünen Kreis.',
     untimedHint: 'Starte in einem grünen Kreis.',
     offRoute: 'Route verlassen',
     offRouteHint: 'Fahr zurück zur Route.',
@@ -120,6 +120,7 @@ export const de: typeof en = {
     shortOfFinish: 'Noch {{value}} {{unit}} bis zum Ziel',
     newBest: 'Neue Bestzeit',
     bestThisWay: 'Bestzeit',
+    level: 'Gleichauf',
     faster: '{{gap}} schneller',
     slower: '{{gap}} Rückstand',
   },
@@ -221,7 +222,7 @@ export const de: typeof en = {
   },
   missing: {
     home: 'Zur Startseite',
-    ride: { title: 'Diese Fahrt gibt es nicht mehr', body: 'Sie wurde gelöscht oder ist nicht auf diesem Handy.' },
+    ride: { title: 'Diese Fahrt ist weg', body: 'Sie wurde gelöscht oder ist nicht auf diesem Handy.' },
     page: { title: 'Falsch abgebogen', body: 'Dieser Link führt in Rollspur nirgendwohin.' },
   },
   settings: {

@@ -122,6 +122,7 @@ export const en = {
     shortOfFinish: '{{value}} {{unit}} more to the finish',
     newBest: 'New best',
     bestThisWay: 'Best this way',
+    level: 'Level with best',
     faster: '{{gap}} faster',
     slower: '{{gap}} behind best',
   },

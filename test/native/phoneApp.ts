@@ -69,6 +69,12 @@ export class PhoneApp extends Phone<ComponentType> {
     await this.wait(0);
   }
 
+  async activateByScreenReader(name: string): Promise<void> {
+    const nativeEvent = { actionName: 'activate' };
+    this.ui?.fireEvent(this.screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent });
+    await this.wait(0);
+  }
+
   async pressOnLockScreen(label: string): Promise<void> {
     await this.settle(() => this.lockScreen.press(label));
     await this.wait(0);
@@ -98,7 +104,7 @@ export class PhoneApp extends Phone<ComponentType> {
     await this.settle(() => this.pass(ms));
   }
 
-  private async settle(happening: () => unknown): Promise<void> {
+  async settle(happening: () => unknown): Promise<void> {
     await (this.ui ? this.ui.act(async () => void (await happening())) : happening());
   }
 }

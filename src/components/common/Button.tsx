@@ -32,6 +32,8 @@ export function usePillStyle({ kind = 'primary', size = 'control' }: Look): Styl
     layout.row,
     layout.center,
     { minHeight: target[size], paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.pill },
+    // Two ride controls must fit side by side on the narrowest phone.
+    size === 'ride' && { gap: space.xs, paddingHorizontal: space.sm },
     fill && { backgroundColor: colors[fill], borderColor: colors[edge], borderWidth: 1 },
   ];
 }

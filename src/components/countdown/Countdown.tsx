@@ -34,6 +34,11 @@ export function Countdown({ plan: { activity, route, record } }: { plan: RidePla
     if (count.number > SPOKEN_FROM) AccessibilityInfo.announceForAccessibility(String(count.number));
   }, [count.number]);
 
+  const hint = (
+    <Text color="softInk" centered style={styles.hint}>
+      {accuracyM === null ? withoutGps : t('countdown.pocket')}
+    </Text>
+  );
   const cancel = (
     <Button
       kind="secondary"
@@ -54,14 +59,13 @@ export function Countdown({ plan: { activity, route, record } }: { plan: RidePla
       </View>
       <View style={[layout.center, styles.stage]}>
         <CountdownDial {...count} />
-        <View style={[layout.center, layout.stack]}>
-          <GpsBadge large accuracyM={accuracyM} />
-          <Text color="softInk" centered style={styles.hint}>
-            {accuracyM === null ? withoutGps : t('countdown.pocket')}
-          </Text>
+        <View style={[layout.stack, styles.status]}>
+          <View style={layout.center}>
+            <GpsBadge large accuracyM={accuracyM} />
+          </View>
+          <BackgroundWarning otherwise={hint} />
         </View>
       </View>
-      <BackgroundWarning />
     </Screen>
   );
 }
@@ -69,6 +73,7 @@ export function Countdown({ plan: { activity, route, record } }: { plan: RidePla
 const styles = StyleSheet.create({
   heading: { paddingTop: space.sm },
   stage: { flexGrow: 1, gap: space.xxl },
+  status: { alignSelf: 'stretch' },
   // Room for two lines, so that the dial stays put when the hint changes.
   hint: { minHeight: 44 },
 });

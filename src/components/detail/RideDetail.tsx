@@ -17,7 +17,7 @@ import { RideOverview } from './RideOverview';
 import { RideTools } from './RideTools';
 import { RunList } from './RunList';
 
-const LONG_TITLE = 26;
+const LONG_TITLE = 20;
 
 export function RideDetail(found: RideWithRuns): ReactElement {
   const { ride, original, runs } = found;

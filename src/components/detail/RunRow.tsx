@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { space } from '../../constants/theme';
 import { useWording } from '../../hooks/useWording';
 import { shortDuration, signedDuration } from '../../lib/format/durations';
 import { directionOf, type RankedRun } from '../../lib/ranking';
@@ -51,9 +52,7 @@ export function RunRow({ ride, place, today, onPress }: Props): ReactElement {
             <Text variant={place ? 'figure' : 'figureSmall'} style={styles.time}>
               {place ? shortDuration(place.timeMs) : t('runs.incomplete')}
             </Text>
-            {honour && (
-              <Badge tone={first ? 'best' : 'route'} icon={first ? 'trophy' : 'trophy-outline'} label={honour} />
-            )}
+            {first && honour && <Badge tone="best" icon="trophy" label={honour} />}
             {place && !first && (
               <Text variant="strong" color="softInk">
                 {signedDuration(place.gapMs)}
@@ -63,6 +62,11 @@ export function RunRow({ ride, place, today, onPress }: Props): ReactElement {
           <Text variant="caption" color="softInk">
             {facts.join(' · ')}
           </Text>
+          {!first && honour && (
+            <View style={[layout.row, styles.honour]}>
+              <Badge tone="route" icon="trophy-outline" label={honour} />
+            </View>
+          )}
         </View>
       </View>
       {place && <ProgressBar share={place.shareOfSlowest} color={first ? 'best' : 'route'} />}
@@ -70,4 +74,8 @@ export function RunRow({ ride, place, today, onPress }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ rank: { minWidth: 12 }, time: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  honour: { paddingTop: space.xs },
+  rank: { minWidth: 12 },
+  time: { flexGrow: 1, flexShrink: 1 },
+});

@@ -28,7 +28,8 @@ export function FinishCard({ finish, direction, bestThisWay, style }: Props): Re
   const kind = newBest ? t('follow.newBest') : t(bestThisWay ? 'follow.bestThisWay' : 'figures.routeTime');
   const label = [kind, direction && t(`directions.${direction}`)].filter(Boolean).join(' · ');
   const time = shortDuration(finish.routeTimeMs);
-  const comparison = gapMs === 0 ? null : t(newBest ? 'follow.faster' : 'follow.slower', { gap: shortDuration(gapMs) });
+  const gap = t(newBest ? 'follow.faster' : 'follow.slower', { gap: shortDuration(gapMs) });
+  const comparison = gapMs === 0 ? !newBest && t('follow.level') : gap;
   return (
     <Card
       accessible

@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 
 import { space } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useCompact } from '../../hooks/useCompact';
 import { useHistoryPages } from '../../hooks/useRideQueries';
 import { useToday } from '../../hooks/useToday';
 import { useWording } from '../../hooks/useWording';
@@ -36,6 +37,7 @@ function MonthRow({ month, metres }: MonthHeading): ReactElement {
 
 function NothingFound({ narrowed }: { narrowed: boolean }): ReactElement {
   const dispatch = useDispatch();
+  const compact = useCompact();
   const { t } = useWording();
   if (!narrowed)
     return (
@@ -45,7 +47,7 @@ function NothingFound({ narrowed }: { narrowed: boolean }): ReactElement {
     );
   return (
     <Message
-      picture={<Emblem icon="magnify" />}
+      picture={!compact && <Emblem icon="magnify" />}
       title={t('history.noMatch')}
       body={t('history.noMatchBody')}
       action={{ label: t('history.reset'), onPress: () => dispatch(filterReset()) }}

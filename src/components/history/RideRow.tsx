@@ -18,10 +18,15 @@ import { StaticMap } from '../map/StaticMap';
 
 export const RIDE_ROW_PT = 102;
 
-function runBadge(ride: Ride, { t, spokenDuration }: Wording): (BadgeProps & { spoken: string }) | null {
+function runBadge(ride: Ride, { t, percent, spokenDuration }: Wording): (BadgeProps & { spoken: string }) | null {
   if (!ride.isBest && ride.followedRideId === null) return null;
   if (ride.routeTimeMs === null) {
-    return { tone: 'warning', icon: 'timer-off-outline', label: '–:––', spoken: t('runs.incomplete') };
+    return {
+      tone: 'warning',
+      icon: 'timer-off-outline',
+      label: percent(ride.routeCoverage ?? 0),
+      spoken: t('runs.incomplete'),
+    };
   }
   const [time, spoken] = [shortDuration(ride.routeTimeMs), spokenDuration(ride.routeTimeMs)];
   return ride.isBest
