@@ -1,5 +1,7 @@
+import { createStorage } from '../../src/lib/storage';
 import type { Runtime } from '../../src/store/runtime';
 import { drawnLayers } from '../standIns/BrowserMap';
+import { inBulk } from '../standIns/database';
 import { phone, setControls, setPhone } from './controls';
 import { SAMPLE_SETS, type SampleSet } from '../samples';
 import { clock, deadline, rideOn, stand } from './world';
@@ -35,6 +37,8 @@ export function createRemote({ storage, session }: Runtime): Remote {
     drawnLayers,
     lock: (locked) => setPhone({ locked }),
     written: () => session.wake().then(storage.journal.unfinished),
-    addRides: (set) => SAMPLE_SETS[set](storage, clock.now()),
+    // The first query makes sure that the tables exist.
+    addRides: (set) =>
+      storage.journal.unfinished().then(() => inBulk((bulk) => SAMPLE_SETS[set](createStorage(bulk), clock.now()))),
   };
 }

@@ -1,6 +1,9 @@
+import { inTransaction } from '../../src/lib/storage/database';
 import { database as sqlite } from '../../src/platform/database';
 import type { DatabaseService } from '../../src/services/database';
 import { controls } from '../simulator/controls';
+
+const opened = sqlite.open();
 
 async function withFaults<Result>(writes: boolean, call: () => Promise<Result>): Promise<Result> {
   while (controls().storage === 'stalled') await new Promise((resolve) => setTimeout(resolve, 100));
@@ -13,7 +16,7 @@ async function withFaults<Result>(writes: boolean, call: () => Promise<Result>):
 /** The real expo-sqlite, behind the panel's storage faults. */
 export const database: DatabaseService = {
   async open() {
-    const connection = await sqlite.open();
+    const connection = await opened;
     return {
       exec: (sql) => connection.exec(sql),
       run: (sql, params) => withFaults(true, () => connection.run(sql, params)),
@@ -24,3 +27,8 @@ export const database: DatabaseService = {
     };
   },
 };
+
+/** Folds the transactions of `work` into one, since a browser takes long over each commit. */
+export async function inBulk(work: (bulk: DatabaseService) => Promise<void>): Promise<void> {
+  await inTransaction(await opened, (sql) => work({ open: async () => ({ ...sql, exec: async () => undefined }) }));
+}

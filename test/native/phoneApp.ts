@@ -10,6 +10,7 @@ import { Phone } from './phone';
 
 const ROUTES = join(__dirname, '../../app');
 const PACE_MPS = 5;
+const FRAME_MS = 20;
 
 /** What Metro makes of `require.context`. */
 function routeContext(): object {
@@ -66,7 +67,7 @@ export class PhoneApp extends Phone<ComponentType> {
 
   async tap(name: string | RegExp): Promise<void> {
     this.ui?.fireEvent.press(this.screen.getByRole(/^(button|radio)$/, { name }));
-    await this.wait(0);
+    await this.wait(FRAME_MS);
   }
 
   async activateByScreenReader(name: string): Promise<void> {

@@ -62,7 +62,7 @@ export function Button({ onPress, disabled, style, ...look }: ButtonProps): Reac
   return (
     <Touchable
       label={look.label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled || look.busy}
       aria-busy={look.busy}
       style={[usePillStyle(look), disabled && { opacity: 0.4 }, style]}

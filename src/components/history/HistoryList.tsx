@@ -1,17 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { space } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCompact } from '../../hooks/useCompact';
+import { useDelayed } from '../../hooks/useDelayed';
 import { useHistoryPages } from '../../hooks/useRideQueries';
 import { useToday } from '../../hooks/useToday';
 import { useWording } from '../../hooks/useWording';
 import { groupByMonth, type MonthHeading } from '../../lib/monthGroups';
-import { narrowsHistory } from '../../lib/storage/historyFilter';
+import { type HistoryFilter, narrowsHistory } from '../../lib/storage/historyFilter';
 import { filterReset } from '../../store/filter';
 import { SectionLabel } from '../common/Headings';
 import { layout } from '../common/layout';
@@ -22,6 +23,8 @@ import { MapCredit } from '../map/MapCredit';
 import { HistoryHeader } from './HistoryHeader';
 import { NoRides } from './NoRides';
 import { RIDE_ROW_PT, RideRow } from './RideRow';
+
+const TYPING_GAP_MS = 200;
 
 function MonthRow({ month, metres }: MonthHeading): ReactElement {
   const { t, date, totalKm } = useWording();
@@ -55,10 +58,8 @@ function NothingFound({ narrowed }: { narrowed: boolean }): ReactElement {
   );
 }
 
-export function HistoryList(): ReactElement {
+const Results = memo(function Results({ filter }: { filter: HistoryFilter }): ReactElement {
   const today = useToday();
-  // The field echoes a keystroke at once, and the list follows.
-  const filter = useDeferredValue(useAppSelector((state) => state.filter));
   const { data, isError, isPlaceholderData, hasNextPage, fetchNextPage, refetch } = useHistoryPages(filter);
   const items = useMemo(() => groupByMonth(data?.pages ?? []), [data]);
 
@@ -90,6 +91,12 @@ export function HistoryList(): ReactElement {
       contentContainerStyle={styles.content}
     />
   );
+});
+
+/** The field echoes each keystroke at once, and the list follows in the first gap. */
+export function HistoryList(): ReactElement {
+  const filter = useAppSelector((state) => state.filter);
+  return <Results filter={useDelayed(filter, TYPING_GAP_MS)} />;
 }
 
 const styles = StyleSheet.create({
