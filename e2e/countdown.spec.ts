@@ -70,7 +70,7 @@ test('Cancel returns to Home, and the chosen activity is remembered', async ({ r
   await expect(page.getByRole('radio', { name: 'Scooter' })).toBeChecked();
 });
 
-test('the second tap of a double tap on Start does not land on Cancel', async ({ rider, page }) => {
+test('the second tap of a double tap on Start does not land on Cancel', async ({ rider }) => {
   await rider.tap('Start ride');
   await rider.button('Start').evaluate(async (start: HTMLElement) => {
     start.click();

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { SampleSet } from '../../dev/samples';
 import type { Controls, LogEntry } from '../../dev/simulator/controls';
@@ -37,21 +37,27 @@ export class Rider {
     return this.button(/ km\/h/);
   }
 
+  /** The app paints a tap before it acts on it, so this waits out that frame. */
+  async press(control: Locator) {
+    await control.click();
+    await this.page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
+  }
+
   async tap(...names: (string | RegExp)[]) {
-    for (const name of names) await this.button(name).last().click();
+    for (const name of names) await this.press(this.button(name).last());
   }
 
   async choose(name: string) {
-    await this.page.getByRole('radio', { name, exact: true }).click();
+    await this.press(this.page.getByRole('radio', { name, exact: true }));
   }
 
   async openTab(name: string | RegExp) {
-    await this.page.getByRole('tab', { name }).click();
+    await this.press(this.page.getByRole('tab', { name }));
   }
 
   async toggleSetting(name: string) {
     await this.openTab(this.t('tabs.settings'));
-    await this.page.getByRole('switch', { name }).click();
+    await this.press(this.page.getByRole('switch', { name }));
     await this.openTab(this.t('tabs.home'));
   }
 

@@ -39,7 +39,7 @@ const firstRide: Leg = async (rider, stop) => {
   await rider.tap(t('summary.save'));
   await stop('summary-very-short');
   await rider.tap(t('summary.veryShort.action'));
-  await rider.rows.click();
+  await rider.press(rider.rows);
   await stop('detail-no-points');
 };
 
@@ -118,6 +118,7 @@ const library: Leg = async (rider, stop) => {
   await stop('history-choice');
   await rider.tap(/^Longboard, \d/);
   await rider.field(t('history.search')).fill('tunnel');
+  await expect(rider.text(t('history.noMatch'))).toBeVisible();
   await stop('history-no-match');
   await visit(rider, '/ride/river', t('detail.overview'));
   await stop('detail');
