@@ -5,7 +5,7 @@ module.exports = {
   slug: 'rollspur-preview',
   version,
   platforms: ['web'],
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/favicon.png') },
   updates: { enabled: false },
   extra: { router: { sitemap: false } },
 };

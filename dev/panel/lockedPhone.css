@@ -34,7 +34,7 @@
 .locked :is(time, dd) {
   margin: 0;
   font:
-    22px BarlowSemiCondensed_700Bold,
+    20px BarlowSemiCondensed_700Bold,
     sans-serif;
   font-variant-numeric: tabular-nums;
 }
