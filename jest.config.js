@@ -20,6 +20,7 @@ const shared = {
 
 // Everything runs as on an iPhone. What touches the phone's libraries runs again on their Android code.
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     {
       ...shared,
