@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { DeadEnd } from '../src/components/common/DeadEnd';
 import { Screen } from '../src/components/common/Screen';
-import { DeadEnd } from '../src/components/detail/WithRide';
 
 export default function UnknownScreen(): ReactElement {
   return (

@@ -1,22 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { type RideWithRuns, useRideWithRuns } from '../../hooks/useRideQueries';
-import { useWording } from '../../hooks/useWording';
+import { DeadEnd } from '../common/DeadEnd';
 import { Loading } from '../common/Loading';
-import { Emblem, LoadFailure, Message } from '../common/Message';
-
-export function DeadEnd({ of }: { of: 'ride' | 'page' }): ReactElement {
-  const { t } = useWording();
-  return (
-    <Message
-      picture={<Emblem icon="map-marker-question-outline" />}
-      title={t(`missing.${of}.title`)}
-      body={t(`missing.${of}.body`)}
-      action={{ label: t('missing.home'), onPress: () => router.dismissTo('/') }}
-    />
-  );
-}
+import { LoadFailure } from '../common/Message';
 
 interface Props {
   id: string;
